@@ -1,0 +1,4 @@
+import { initialSchema } from './001_initialSchema';
+
+/** Each migration is a list of SQL statements; its version is its index plus 1. Append only. */
+export const MIGRATIONS = [initialSchema];
