@@ -1,0 +1,10 @@
+// The options apply only to functions that are defined after this import.
+import './shared/globalOptions';
+
+export * from './accounts';
+export * from './fleet';
+export * from './media';
+export * from './missions';
+export * from './retention';
+export * from './routing';
+export * from './tracking';
