@@ -1,0 +1,5 @@
+export function createRouter(client) {
+  return {
+    computeRoutes: request => client.callFunction('computeRoutes', request),
+  };
+}

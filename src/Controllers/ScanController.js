@@ -1,0 +1,55 @@
+import truncate from 'lodash/truncate';
+import uuid from 'react-native-uuid';
+import { AppError } from '../Domain/errors';
+import { MAX_CODE_LENGTH, MAX_ITEM_LABEL_LENGTH } from '../Domain/limits';
+import { assertMissionOpen } from './missionGuards';
+
+export function createScanController(scope, { sync }) {
+  function saveScan({ missionId, itemId, code, label, extra, entryMethod }) {
+    return sync.queue.enqueueRecord('itemScans', () => {
+      assertMissionOpen(scope.getState(), missionId);
+      if (code.length > MAX_CODE_LENGTH) {
+        throw new AppError(
+          'textTooLong',
+          `Code is too long: length=${code.length}`,
+        );
+      }
+      return {
+        id: uuid.v4(),
+        missionId,
+        itemId,
+        code,
+        label: truncate(label, { length: MAX_ITEM_LABEL_LENGTH }),
+        extra,
+        entryMethod,
+        scannedAt: scope.services.clock.now(),
+      };
+    });
+  }
+
+  /** `entryMethod` is 'camera' or 'manual'. */
+  function recordItemScan({ item, code, entryMethod }) {
+    const { id: itemId, missionId, label } = item;
+    return saveScan({
+      missionId,
+      itemId,
+      code,
+      label,
+      extra: false,
+      entryMethod,
+    });
+  }
+
+  function addExtraItem({ missionId, code, label, entryMethod }) {
+    return saveScan({
+      missionId,
+      itemId: uuid.v4(),
+      code,
+      label,
+      extra: true,
+      entryMethod,
+    });
+  }
+
+  return { recordItemScan, addExtraItem };
+}

@@ -1,0 +1,76 @@
+import { routeChangesDismissed } from '../Redux/missionsSlice';
+import { createCoalescedTask } from '../Sync/coalescedTask';
+import { createConnectivityMonitor } from '../Sync/connectivityMonitor';
+import { createRequestGate } from '../Sync/requestGate';
+import { createRouteRefresher } from '../Sync/routeRefresher';
+import { createSyncQueue } from '../Sync/syncQueue';
+
+const ROUTE_CHECK_INTERVAL_MS = 60_000;
+
+/** Decides when the queue drains and when the route is downloaded. */
+export function createSyncController(scope) {
+  const { appState } = scope.services;
+  const connectivity = createConnectivityMonitor(scope, {
+    onReconnect: synchronizeInBackground,
+  });
+  const requestGate = createRequestGate(scope, connectivity);
+  const routeRefresher = createRouteRefresher(scope);
+  const refreshRoute = createCoalescedTask(() =>
+    runRefresh(routeRefresher.downloadInFull),
+  );
+  const queue = createSyncQueue(scope, {
+    requestGate,
+    onStatusConflict: () => scope.runInBackground(refreshRoute),
+  });
+
+  // A refresh may find that a disabled account is enabled again, which lets the queue resume.
+  async function runRefresh(refresh) {
+    await requestGate.observeRequest(refresh);
+    scope.runInBackground(queue.drainItems);
+  }
+
+  async function checkRoute() {
+    if (appState.isActive() && connectivity.canSendRequests()) {
+      await runRefresh(routeRefresher.checkForChanges);
+    }
+  }
+
+  function synchronizeInBackground() {
+    scope.runInBackground(queue.retryItems);
+    scope.runInBackground(refreshRoute);
+  }
+
+  function handleAppStateChange(isActive) {
+    if (isActive) {
+      scope.runInBackground(queue.retryItems);
+      scope.runInBackground(checkRoute);
+    }
+  }
+
+  /** Skips every backoff. Resolves when each item has had an attempt, or at once when offline. */
+  async function retryNow() {
+    if (!connectivity.canSendRequests()) {
+      await connectivity.checkHealth();
+    }
+    await queue.retryItems();
+  }
+
+  function start({ isRouteFresh }) {
+    connectivity.start();
+    scope.onClose(appState.subscribe(handleAppStateChange));
+    scope.repeatTask(ROUTE_CHECK_INTERVAL_MS, checkRoute);
+    scope.runInBackground(queue.retryItems);
+    if (!isRouteFresh) {
+      scope.runInBackground(checkRoute);
+    }
+  }
+
+  return {
+    start,
+    queue,
+    refreshRoute,
+    retryNow,
+    synchronizeInBackground,
+    dismissRouteChanges: () => scope.dispatch(routeChangesDismissed()),
+  };
+}

@@ -1,0 +1,3 @@
+export function createTrackingController() {
+  return { getRecordablePosition: () => null };
+}

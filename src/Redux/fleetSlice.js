@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const fleetSlice = createSlice({
+  name: 'fleet',
+  initialState: {},
+  reducers: {},
+});

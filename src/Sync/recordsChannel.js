@@ -1,0 +1,81 @@
+import keyBy from 'lodash/keyBy';
+import { getErrorCode } from '../Domain/errors';
+import { isClosedStatus, isStatusAhead } from '../Domain/missionStatus';
+import { selectMission } from '../Redux/missionsSlice';
+import { selectAccount } from '../Redux/sessionSlice';
+import { listDueItems, takeBatch } from './dueItems';
+
+const MAX_BATCH_ITEM_COUNT = 100;
+
+/** The rules see only a commit's net change, so each mission gets its last status. */
+function listMissionUpdates(items) {
+  const events = items
+    .filter(item => item.collection === 'statusEvents')
+    .map(item => item.record);
+  return Object.values(keyBy(events, 'missionId')).map(
+    ({ missionId, to, reason }) => ({
+      missionId,
+      status: to,
+      statusReason: reason,
+    }),
+  );
+}
+
+/** Sends statuses, scans and forms. Calls `onStatusConflict` when the server's mission state prevails. */
+export function createRecordsChannel(scope, { onStatusConflict }) {
+  const { database, missionAPI, recordAPI } = scope.services;
+
+  async function isMissionUpdateObsolete(driver, { missionId, to }) {
+    const { date } = selectMission(scope.getState(), missionId);
+    const remoteMissions = await missionAPI.fetchMissions({
+      driver,
+      dates: [date],
+    });
+    const remoteMission = remoteMissions.find(
+      mission => mission.id === missionId,
+    );
+    return (
+      !remoteMission ||
+      remoteMission.deleted === true ||
+      isClosedStatus(remoteMission.status) ||
+      isStatusAhead(remoteMission.status, to)
+    );
+  }
+
+  // A refusal does not give its cause, so only a successful query may drop the mission update.
+  async function resolveRefusedStatus(driver, item, refusal) {
+    await recordAPI.commitRecords({
+      driver,
+      entries: [item],
+      missionUpdates: [],
+    });
+    if (!(await isMissionUpdateObsolete(driver, item.record))) {
+      throw refusal;
+    }
+    onStatusConflict();
+  }
+
+  async function sendItems(items) {
+    const driver = selectAccount(scope.getState()).user;
+    const missionUpdates = listMissionUpdates(items);
+    try {
+      await recordAPI.commitRecords({ driver, entries: items, missionUpdates });
+    } catch (error) {
+      const isSingleStatus = items.length === 1 && missionUpdates.length === 1;
+      if (!isSingleStatus || getErrorCode(error) !== 'refused') {
+        throw error;
+      }
+      await resolveRefusedStatus(driver, items[0], error);
+    }
+    return items;
+  }
+
+  async function listNextItems({ nowMs }) {
+    const maxItemCount = MAX_BATCH_ITEM_COUNT;
+    return takeBatch(
+      await listDueItems(database, { channel: 'records', nowMs, maxItemCount }),
+    );
+  }
+
+  return { name: 'records', concurrency: 1, listNextItems, sendItems };
+}
