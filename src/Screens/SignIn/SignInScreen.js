@@ -1,0 +1,46 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../Components/AppText';
+import { Screen, ScreenContent } from '../../Components/Screen';
+import { RADII } from '../../Themes/metrics';
+import { SignInForm } from './SignInForm';
+import { SignInHeader } from './SignInHeader';
+
+export const SignInScreen = () => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Screen style={styles.screen}>
+      <ScreenContent bounces={false} contentStyle={styles.content}>
+        <SignInHeader />
+        <View
+          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, 16) }]}
+        >
+          <SignInForm />
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('signIn.accountHint')}
+          </AppText>
+        </View>
+      </ScreenContent>
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.card },
+  content: { padding: 0, gap: 0 },
+  panel: {
+    flexGrow: 1,
+    gap: 16,
+    marginTop: -RADII.sheet,
+    paddingTop: 28,
+    paddingHorizontal: 24,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+}));
