@@ -1,0 +1,15 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../App';
+import { name as appName } from '../app.json';
+import { createPreviewServices } from './preview/createPreviewServices';
+
+async function startPreview() {
+  const services = await createPreviewServices();
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    initialProps: { services },
+    rootTag: document.getElementById('root'),
+  });
+}
+
+startPreview();

@@ -1,0 +1,6 @@
+export function createFakeRouter() {
+  return {
+    computeRoutes: async ({ legs }) =>
+      legs.map(() => ({ errorCode: 'noRoute' })),
+  };
+}

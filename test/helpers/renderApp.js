@@ -1,0 +1,20 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { act, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { signInOnFakes } from './fakeApp';
+
+// The tab navigator sets state from a real timer of this length after it mounts.
+const TAB_BAR_TIMER_MS = 32;
+
+/** Renders the whole app, signed in on fakes. `prepare(app)` can act on the controllers first. */
+export async function renderSignedInApp({ prepare, ...options } = {}) {
+  const { services, backend, missions, user, ...app } =
+    await signInOnFakes(options);
+  await prepare?.({ services, backend, missions, user, ...app });
+  await app.session.stop();
+
+  render(<App services={services} />);
+  await screen.findByText('Settings');
+  await act(() => delay(TAB_BAR_TIMER_MS));
+  return { services, backend, missions, user };
+}
