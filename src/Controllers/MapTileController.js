@@ -1,3 +1,118 @@
-export function createMapTileController() {
-  return {};
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
+import {
+  buildMapTileDelete,
+  buildMapTileInsert,
+  listMapTiles,
+} from '../Database/mapTilesTable';
+import { getErrorCode } from '../Domain/errors';
+import { getTileKey, listCoveringTiles } from '../Domain/mapTiles';
+
+export const MAX_TILE_CACHE_BYTES = 60_000_000;
+const MAX_TILE_AGE_MS = 30 * 24 * 3_600_000;
+
+// react-native-maps reads this directory too, and expects `z/x/y` with no extension.
+const TILE_DIRECTORY = 'mapTiles';
+const getTilePath = tileKey => `${TILE_DIRECTORY}/${tileKey}`;
+
+/** The tile cache. Only prefetched tiles enter it, so it does not show where the map has been. */
+export function createMapTileController(scope) {
+  const { clock, database, files, tileAPI } = scope.services;
+  const rowsByKey = new Map();
+  const refusedKeys = new Set();
+
+  const isCached = tile => rowsByKey.has(getTileKey(tile));
+  const isOutsideArchive = tile =>
+    listCoveringTiles(tile).some(cover => refusedKeys.has(getTileKey(cover)));
+
+  const loadRows = once(async () => {
+    for (const row of await listMapTiles(database)) {
+      rowsByKey.set(row.tileKey, row);
+    }
+  });
+
+  /** Returns the size of the new file, which is 0 where the archive has no tile. */
+  async function downloadTile(tile) {
+    const tileKey = getTileKey(tile);
+    try {
+      const { bytes } = await files.downloadFile({
+        url: tileAPI.getTileUrl(tile),
+        path: getTilePath(tileKey),
+        signal: scope.signal,
+      });
+      const row = { tileKey, bytes, downloadedAt: clock.now() };
+      await database.executeBatch([buildMapTileInsert(row)]);
+      rowsByKey.set(tileKey, row);
+      return bytes;
+    } catch (error) {
+      if (getErrorCode(error) !== 'refused') {
+        throw error;
+      }
+      refusedKeys.add(tileKey);
+      return 0;
+    }
+  }
+
+  /** Downloads `tiles` one at a time, in order, while `canContinue()` and the size limit allow. */
+  async function downloadTiles(tiles, { canContinue }) {
+    await loadRows();
+    let cacheBytes = sumBy([...rowsByKey.values()], 'bytes');
+    for (const tile of tiles) {
+      if (cacheBytes >= MAX_TILE_CACHE_BYTES || !canContinue()) {
+        return;
+      }
+      if (!isCached(tile) && !isOutsideArchive(tile)) {
+        cacheBytes += await downloadTile(tile);
+      }
+    }
+  }
+
+  /** Deletes every cached tile that is outdated or not among `neededTiles`. */
+  async function evictTiles(neededTiles) {
+    await loadRows();
+    const neededKeys = new Set(neededTiles.map(getTileKey));
+    const expiryMs = clock.now() - MAX_TILE_AGE_MS;
+    const evictedKeys = [...rowsByKey.values()]
+      .filter(
+        row => !neededKeys.has(row.tileKey) || row.downloadedAt < expiryMs,
+      )
+      .map(row => row.tileKey);
+    for (const tileKey of evictedKeys) {
+      await files.deleteFile(getTilePath(tileKey));
+      await database.executeBatch([buildMapTileDelete(tileKey)]);
+      rowsByKey.delete(tileKey);
+    }
+  }
+
+  /**
+   * Returns the `{ tile, uri }` images that draw `tiles`, from bottom to top. Under a tile that is
+   * not cached goes the closest cached tile of a lower zoom.
+   */
+  function listTileImages(tiles, { isOnline }) {
+    const cachedImages = tiles
+      .map(tile => listCoveringTiles(tile).find(isCached))
+      .filter(Boolean)
+      .map(tile => ({
+        tile,
+        uri: files.getUri(getTilePath(getTileKey(tile))),
+      }));
+    const remoteImages = tiles
+      .filter(tile => isOnline && !isCached(tile))
+      .map(tile => ({ tile, uri: tileAPI.getTileUrl(tile) }));
+    return sortBy(uniqBy([...cachedImages, ...remoteImages], 'uri'), 'tile.z');
+  }
+
+  return {
+    start: () => scope.runInBackground(loadRows),
+    downloadTiles,
+    evictTiles,
+    listTileImages,
+    /** For a map that loads its own tiles. */
+    getTileSource: () => ({
+      urlTemplate: tileAPI.getTileUrl({ z: '{z}', x: '{x}', y: '{y}' }),
+      cacheUri: files.getUri(TILE_DIRECTORY),
+    }),
+  };
 }

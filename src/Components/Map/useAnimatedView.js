@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Easing } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+function interpolateView(start, end, fraction) {
+  const interpolate = (from, to) => from + (to - from) * fraction;
+  return {
+    center: {
+      lat: interpolate(start.center.lat, end.center.lat),
+      lon: interpolate(start.center.lon, end.center.lon),
+    },
+    zoom: interpolate(start.zoom, end.zoom),
+  };
+}
+
+/** Holds a `{ center, zoom }` view. `moveView` replaces any movement in progress. */
+export const useAnimatedView = initialView => {
+  const isMotionReduced = useReducedMotion();
+  const [view, setView] = useState(initialView);
+  // Several gesture events can arrive between two renders.
+  const viewRef = useRef(initialView);
+  const frameIdRef = useRef(null);
+
+  const moveView = useCallback(
+    (endView, { durationMs = 0, easing = Easing.linear, onEnd } = {}) => {
+      const startView = viewRef.current;
+      let startMs = null;
+
+      const drawFrame = frameMs => {
+        startMs ??= frameMs;
+        const elapsedMs = frameMs - startMs;
+        const isLastFrame = isMotionReduced || elapsedMs >= durationMs;
+        viewRef.current = isLastFrame
+          ? endView
+          : interpolateView(startView, endView, easing(elapsedMs / durationMs));
+        setView(viewRef.current);
+        if (isLastFrame) {
+          onEnd?.(endView);
+        } else {
+          frameIdRef.current = requestAnimationFrame(drawFrame);
+        }
+      };
+
+      cancelAnimationFrame(frameIdRef.current);
+      if (durationMs === 0 || isMotionReduced) {
+        drawFrame(0);
+      } else {
+        frameIdRef.current = requestAnimationFrame(drawFrame);
+      }
+    },
+    [isMotionReduced],
+  );
+
+  useEffect(() => () => cancelAnimationFrame(frameIdRef.current), []);
+
+  return { view, getView: () => viewRef.current, moveView };
+};

@@ -1,0 +1,19 @@
+export const ROUTE_WIDTH = 7;
+export const ROUTE_CASING_WIDTH = 11;
+export const MAP_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.28)';
+
+/** By theme mode. Tiles exist only in light colours, so the dark theme covers them with `tileTint`. */
+export const MAP_COLORS = {
+  light: {
+    land: '#ECEAE4',
+    tileTint: 'rgba(0, 0, 0, 0)',
+    route: '#1478D4',
+    routeCasing: '#FFFFFF',
+  },
+  dark: {
+    land: '#ECEAE4',
+    tileTint: 'rgba(6, 16, 32, 0.68)',
+    route: '#6CB8FF',
+    routeCasing: '#0B2A4A',
+  },
+};
