@@ -1,0 +1,103 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../Components/AppText';
+import { Touchable } from '../../Components/Touchable';
+import { MIN_TARGET_SIZE, RADII } from '../../Themes/metrics';
+
+const MAIN_COUNTER_TONES = {
+  completed: 'success',
+  ongoing: 'accent',
+  delayed: 'danger',
+};
+const OTHER_COUNTERS = ['planned', 'partial', 'failed'];
+
+// The header does not scroll, so large text must leave room for the list.
+const MAX_FONT_SCALE = 1.2;
+
+/** `counts` is undefined while the summary loads. `onOpenCounter` receives a counter's name. */
+export const FleetCounters = ({ counts, onOpenCounter }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View>
+      <View style={styles.row}>
+        {Object.entries(MAIN_COUNTER_TONES).map(([counter, tone]) => (
+          <Touchable
+            key={counter}
+            testID={`counter-${counter}`}
+            style={styles.tile}
+            onPress={() => onOpenCounter(counter)}
+          >
+            <AppText
+              variant="display"
+              color={counts?.[counter] > 0 ? tone : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {counts?.[counter] ?? '–'}
+            </AppText>
+            <AppText
+              variant="chip"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {t(`fleet.counters.${counter}.label`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      <View style={[styles.row, styles.pills]}>
+        {counts &&
+          OTHER_COUNTERS.map(counter => (
+            <Touchable
+              key={counter}
+              testID={`counter-${counter}`}
+              style={styles.pillTarget}
+              onPress={() => onOpenCounter(counter)}
+            >
+              <View style={styles.pill}>
+                <AppText
+                  variant="chip"
+                  color="onPrimary"
+                  align="center"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
+                  {t(`fleet.counters.${counter}.label`, {
+                    count: counts[counter],
+                  })}
+                </AppText>
+              </View>
+            </Touchable>
+          ))}
+      </View>
+    </View>
+  );
+};
+
+// Equal thirds, except that a wider figure takes the room it needs.
+const COLUMN = { flexGrow: 1, minWidth: '30%' };
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    ...COLUMN,
+    paddingLeft: 12,
+    paddingRight: 6,
+    paddingVertical: 10,
+    borderRadius: RADII.card,
+    backgroundColor: colors.card,
+  },
+  pills: { rowGap: 0, minHeight: MIN_TARGET_SIZE, marginBottom: -10 },
+  pillTarget: {
+    ...COLUMN,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  pill: {
+    paddingHorizontal: 6,
+    paddingVertical: 7,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onHeaderFill,
+  },
+}));
