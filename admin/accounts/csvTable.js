@@ -1,0 +1,55 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { text as collectText } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import Papa from 'papaparse';
+
+const MAX_FILE_BYTES = 10_000_000;
+const MAX_HEADER_ROW_NUMBER = 100;
+const DELIMITERS = [';', ',', '\t'];
+
+async function readLines(filePath) {
+  const { size } = await stat(filePath);
+  if (size > MAX_FILE_BYTES) {
+    throw new Error(
+      `The file is too large: bytes=${size}, maxBytes=${MAX_FILE_BYTES}`,
+    );
+  }
+  const text = await pipeline(
+    createReadStream(filePath),
+    new AutoDetectDecoderStream({ consumeSize: size }),
+    collectText,
+  );
+  return text.split(/\r\n|\r|\n/);
+}
+
+// The delimiter comes from the header alone: a title or decimal commas would mislead the detection.
+function parseLine(line) {
+  const { data, meta } = Papa.parse(line, { delimitersToGuess: DELIMITERS });
+  return { cells: data[0] ?? [], delimiter: meta.delimiter };
+}
+
+/**
+ * Returns the non-blank rows `{ rowNumber, cells }` from the first one that satisfies `isHeader`,
+ * or none when no row does. Row numbers are those that a spreadsheet shows.
+ */
+export async function readCsvTable(filePath, isHeader) {
+  const lines = await readLines(filePath);
+  const firstRows = lines.slice(0, MAX_HEADER_ROW_NUMBER).map(parseLine);
+  const headerIndex = firstRows.findIndex(({ cells }) => isHeader(cells));
+  if (headerIndex === -1) {
+    return [];
+  }
+
+  const getRowNumber = rowIndex => headerIndex + rowIndex + 1;
+  const { data, errors } = Papa.parse(lines.slice(headerIndex).join('\n'), {
+    delimiter: firstRows[headerIndex].delimiter,
+  });
+  if (errors.length > 0) {
+    throw new Error(`row ${getRowNumber(errors[0].row)}: ${errors[0].message}`);
+  }
+  return data
+    .map((cells, rowIndex) => ({ rowNumber: getRowNumber(rowIndex), cells }))
+    .filter(({ cells }) => cells.some(cell => cell.trim() !== ''));
+}

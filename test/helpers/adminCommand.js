@@ -1,0 +1,22 @@
+import { execFile } from 'node:child_process';
+import {
+  ADMIN_VARIABLES,
+  ROOT_DIRECTORY,
+} from '../../dev/backend/localEnvironment';
+
+/** Runs the admin command line on the emulators. Resolves `{ exitCode, stdout, stderr }`. */
+export function runAdminCommand(args, { variables } = {}) {
+  const options = {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...ADMIN_VARIABLES, ...variables },
+  };
+  return new Promise(resolve => {
+    execFile(
+      process.execPath,
+      ['--import', 'tsx', 'admin/cli.js', ...args],
+      options,
+      (error, stdout, stderr) =>
+        resolve({ exitCode: error ? error.code : 0, stdout, stderr }),
+    );
+  });
+}
