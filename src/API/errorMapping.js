@@ -3,10 +3,13 @@ import { AppError } from '../Domain/errors';
 const AUTH_ERROR_CODES = {
   'auth/invalid-credential': 'wrongCredentials',
   'auth/invalid-email': 'wrongCredentials',
+  'auth/missing-password': 'wrongCredentials',
   'auth/user-not-found': 'wrongCredentials',
   'auth/wrong-password': 'wrongCredentials',
   'auth/user-disabled': 'accountDisabled',
   'auth/too-many-requests': 'tooManyAttempts',
+  'auth/password-does-not-meet-requirements': 'weakPassword',
+  'auth/weak-password': 'weakPassword',
   'auth/invalid-refresh-token': 'sessionExpired',
   'auth/invalid-user-token': 'sessionExpired',
   'auth/user-token-expired': 'sessionExpired',

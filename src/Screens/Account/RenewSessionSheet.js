@@ -6,6 +6,7 @@ import { PasswordField } from '../../Components/PasswordField';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useSessionController } from '../../Hooks/useRuntime';
 import { useAccount } from '../../Hooks/useSession';
+import { ResetLinkRequest } from './ResetLinkRequest';
 
 export const RenewSessionSheet = ({ onClose }) => {
   const { t } = useTranslation();
@@ -36,10 +37,13 @@ export const RenewSessionSheet = ({ onClose }) => {
       }
     >
       <PasswordField
+        enterKeyHint="go"
         value={password}
         error={renewSession.errorCode && t(`errors.${renewSession.errorCode}`)}
         onChangeText={setPassword}
+        onSubmitEditing={renewSession.run}
       />
+      <ResetLinkRequest />
     </BottomSheet>
   );
 };

@@ -1,37 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
 import { PasswordField } from '../../Components/PasswordField';
-import { TextField } from '../../Components/TextField';
-import { isTransportErrorCode } from '../../Domain/errors';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useSessionController } from '../../Hooks/useRuntime';
+import { EmailField } from '../Account/EmailField';
+import { ForgotPasswordLink } from '../Account/ForgotPasswordLink';
 import { DownloadProgress } from './DownloadProgress';
-
-function getErrorKey(errorCode, hasDownloadStarted) {
-  if (hasDownloadStarted && isTransportErrorCode(errorCode)) {
-    return 'signIn.downloadFailed';
-  }
-  return ['offline', 'timeout'].includes(errorCode)
-    ? 'signIn.offline'
-    : `errors.${errorCode}`;
-}
+import { SignInErrorBanner } from './SignInErrorBanner';
 
 export const SignInForm = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const session = useSessionController();
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [progress, setProgress] = useState(null);
+  const emailRef = useRef(null);
   const passwordRef = useRef(null);
 
   const signIn = useAsyncAction(
     () => session.signIn({ email, password, onProgress: setProgress }),
     { showsToast: false },
   );
+  const errorCode = hasSubmitted ? signIn.errorCode : null;
 
   const handleSubmit = () => {
     setHasSubmitted(true);
@@ -42,15 +37,20 @@ export const SignInForm = () => {
     }
   };
 
+  const openForgotPassword = () =>
+    navigation.navigate('ForgotPassword', { email });
+
+  const clearForm = () => {
+    setEmail('');
+    setPassword('');
+    setHasSubmitted(false);
+    emailRef.current.focus();
+  };
+
   return (
     <View style={styles.form}>
-      <TextField
-        label={t('signIn.email')}
-        icon="email-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
+      <EmailField
+        ref={emailRef}
         enterKeyHint="next"
         readOnly={signIn.isRunning}
         value={email}
@@ -67,12 +67,14 @@ export const SignInForm = () => {
         onChangeText={setPassword}
         onSubmitEditing={handleSubmit}
       />
+      <ForgotPasswordLink onPress={openForgotPassword} />
       <View style={styles.actions}>
-        {signIn.errorCode && (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            message={t(getErrorKey(signIn.errorCode, progress !== null))}
+        {errorCode && (
+          <SignInErrorBanner
+            errorCode={errorCode}
+            hasDownloadStarted={progress !== null}
+            onResetPassword={openForgotPassword}
+            onChangeAccount={clearForm}
           />
         )}
         {signIn.isRunning && progress ? (
@@ -80,9 +82,7 @@ export const SignInForm = () => {
         ) : (
           <Button
             title={t(
-              signIn.errorCode && progress
-                ? 'common.tryAgain'
-                : 'signIn.submit',
+              errorCode && progress ? 'common.tryAgain' : 'signIn.submit',
             )}
             isLoading={signIn.isRunning}
             onPress={handleSubmit}

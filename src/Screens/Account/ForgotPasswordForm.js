@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../Components/ActionBar';
+import { Button } from '../../Components/Button';
+import { ScreenContent } from '../../Components/Screen';
+import { emailSchema } from '../../Domain/credentials';
+import { useAsyncAction } from '../../Hooks/useAsyncAction';
+import { useControllers } from '../../Hooks/useRuntime';
+import { AccountCard } from './AccountCard';
+import { EmailField } from './EmailField';
+import { RequestErrorBanner } from './RequestErrorBanner';
+
+export const ForgotPasswordForm = ({ initialEmail, onSent }) => {
+  const { t } = useTranslation();
+  const { account } = useControllers();
+  const [email, setEmail] = useState(initialEmail);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const validEmail = emailSchema.safeParse(email).data;
+
+  const requestReset = useAsyncAction(
+    async () => {
+      await account.requestPasswordReset(validEmail);
+      onSent(validEmail);
+    },
+    { showsToast: false },
+  );
+
+  const handleSubmit = () => {
+    setHasSubmitted(true);
+    if (validEmail) {
+      requestReset.run();
+    }
+  };
+
+  return (
+    <>
+      <ScreenContent>
+        <AccountCard
+          icon="lock-reset"
+          title={t('forgotPassword.formTitle')}
+          message={t('forgotPassword.formMessage')}
+        >
+          <EmailField
+            enterKeyHint="send"
+            value={email}
+            error={
+              hasSubmitted && !validEmail && t('forgotPassword.emailInvalid')
+            }
+            onChangeText={setEmail}
+            onSubmitEditing={handleSubmit}
+          />
+        </AccountCard>
+      </ScreenContent>
+      <ActionBar>
+        <RequestErrorBanner errorCode={requestReset.errorCode} />
+        <Button
+          icon="email-fast-outline"
+          title={t('forgotPassword.submit')}
+          isLoading={requestReset.isRunning}
+          onPress={handleSubmit}
+        />
+      </ActionBar>
+    </>
+  );
+};
