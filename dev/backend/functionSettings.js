@@ -1,11 +1,5 @@
-import path from 'node:path';
-import {
-  environment,
-  MEDIA_DIRECTORY,
-  ROOT_DIRECTORY,
-} from './localEnvironment';
-
-export const TOWN_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'town');
+import { TOWN_ROUTING_DIRECTORY, TOWN_TILES_PATH } from '../town/townPaths';
+import { environment, MEDIA_DIRECTORY } from './localEnvironment';
 
 export const FUNCTION_PARAMETERS = {
   PUBLIC_FUNCTIONS_URL: environment.functionsUrl,
@@ -13,8 +7,8 @@ export const FUNCTION_PARAMETERS = {
   SMTP_HOST: '127.0.0.1',
   SMTP_PORT: String(environment.ports.smtp),
   MAIL_FROM: 'no-reply@jalon.example',
-  ROUTING_DATA_DIRECTORY: path.join(TOWN_DIRECTORY, 'routing'),
-  MAP_TILES_PATH: path.join(TOWN_DIRECTORY, 'town.pmtiles'),
+  ROUTING_DATA_DIRECTORY: TOWN_ROUTING_DIRECTORY,
+  MAP_TILES_PATH: TOWN_TILES_PATH,
 };
 
 export const FUNCTION_SECRETS = {

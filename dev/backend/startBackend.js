@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import { prepareTown } from '../town/prepareTown';
 import { prepareBackendDirectory } from './backendDirectory';
 import { startEmulators } from './emulators';
 import { environment } from './localEnvironment';
@@ -13,7 +14,10 @@ export async function startBackend({ runsFunctionsInParallel = false } = {}) {
   }
   await prepareBackendDirectory();
   const stopMailInbox = await startMailInbox();
-  const stopEmulators = await startEmulators({ runsFunctionsInParallel });
+  const [stopEmulators] = await Promise.all([
+    startEmulators({ runsFunctionsInParallel }),
+    prepareTown(),
+  ]);
 
   return async function stopBackend() {
     await stopEmulators();
