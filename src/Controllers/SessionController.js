@@ -5,7 +5,6 @@ import { countActionItems } from '../Database/queueItemsTable';
 import { getErrorCode } from '../Domain/errors';
 import { missionsLoaded } from '../Redux/missionsSlice';
 import {
-  accessRestored,
   selectAccount,
   sessionReset,
   signedIn,
@@ -18,6 +17,9 @@ import { createControllers } from './createControllers';
 import { isWipePending, markWipePending, wipeLocalData } from './localWipe';
 import { createSessionScope } from './sessionScope';
 
+const PENDING_ITEMS_TIMEOUT_MS = 10_000;
+const TRACKING_REPORT_TIMEOUT_MS = 3_000;
+
 /** The one owner of start-up, sign-in and sign-out. Every other controller lives for one session. */
 export function createSessionController({ services, store, i18n }) {
   let scope = null;
@@ -27,6 +29,7 @@ export function createSessionController({ services, store, i18n }) {
     const { database } = scope.services;
     scope.dispatch(missionsLoaded(await loadMissions(database)));
     scope.dispatch(queueCounted(await countActionItems(database)));
+    await controllers.tracking.restoreState();
     scope.dispatch(signedIn(account));
     if (scope.isOpen()) {
       Object.values(controllers).forEach(controller =>
@@ -70,18 +73,45 @@ export function createSessionController({ services, store, i18n }) {
     onProgress({ downloadedCount: 0, totalCount: null });
     const account = await runFirstDownload(scope, { onProgress });
     await enterSession(account, { isRouteFresh: true });
+    await controllers.tracking.startDay();
   }
 
   /** Renews an expired session. It takes no e-mail address: another user must sign out first. */
   async function renewSession({ password }) {
+    const renewedScope = scope;
     const { email } = selectAccount(scope.getState());
     await services.authAPI.signIn({ email, password });
-    scope.dispatch(accessRestored());
-    controllers.sync.synchronizeInBackground();
+    if (!renewedScope.isOpen()) {
+      // The response arrived after a sign-out, and has put a token back in the keychain.
+      await services.authAPI.signOut();
+      return;
+    }
+    await controllers.sync.refreshRoute();
   }
 
+  /** Resolves when the background task has ended, in success or failure, or after `timeoutMs`. */
+  function attemptTask(runTask, timeoutMs) {
+    return new Promise(resolve => {
+      const timerId = services.clock.setTimeout(resolve, timeoutMs);
+      scope.runInBackground(runTask).then(() => {
+        services.clock.clearTimeout(timerId);
+        resolve();
+      });
+    });
+  }
+
+  /** Gives every queued item one more attempt, ahead of the sign-out warning. */
+  function sendPendingItems() {
+    return attemptTask(controllers.sync.retryNow, PENDING_ITEMS_TIMEOUT_MS);
+  }
+
+  /** `start` closes the scope, which stops every writer, and then performs the pending wipe. */
   async function signOut() {
     await markWipePending(services);
+    await attemptTask(
+      controllers.tracking.stopForSignOut,
+      TRACKING_REPORT_TIMEOUT_MS,
+    );
     await start();
   }
 
@@ -90,6 +120,7 @@ export function createSessionController({ services, store, i18n }) {
     stop,
     signIn,
     renewSession,
+    sendPendingItems,
     signOut,
     getControllers: () => controllers,
   };

@@ -1,7 +1,44 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { recordQueued } from './syncSlice';
 
 export const trackingSlice = createSlice({
   name: 'tracking',
-  initialState: {},
-  reducers: {},
+  initialState: {
+    /** A result of `getTrackingStatus`. */
+    status: 'idle',
+    /** 'notice' or 'resume' while the driver has that question to answer. */
+    prompt: null,
+    /** `{ recordId, missionId }` of the driver's latest action on a mission. */
+    lastMissionAction: null,
+  },
+  reducers: {
+    trackingStatusChanged(state, { payload: status }) {
+      state.status = status;
+      state.prompt = null;
+    },
+    trackingPromptChanged(state, { payload: prompt }) {
+      state.prompt = prompt;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(recordQueued, (state, { payload: { record } }) => {
+      state.lastMissionAction = {
+        recordId: record.id,
+        missionId: record.missionId,
+      };
+    });
+  },
+  selectors: {
+    selectTrackingStatus: tracking => tracking.status,
+    selectTrackingPrompt: tracking => tracking.prompt,
+    selectLastMissionAction: tracking => tracking.lastMissionAction,
+  },
 });
+
+export const { trackingStatusChanged, trackingPromptChanged } =
+  trackingSlice.actions;
+export const {
+  selectTrackingStatus,
+  selectTrackingPrompt,
+  selectLastMissionAction,
+} = trackingSlice.selectors;

@@ -11,6 +11,7 @@ import { TabHeader } from '../../Components/TabHeader';
 import { useAccount } from '../../Hooks/useSession';
 import { AccessBanner } from '../Account/AccessBanner';
 import { DriverSettings } from './DriverSettings';
+import { PrivacySettings } from './PrivacySettings';
 import { SignOutSheet } from './SignOutSheet';
 
 export const SettingsScreen = ({ navigation }) => {
@@ -35,6 +36,7 @@ export const SettingsScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         </ListCard>
+        <PrivacySettings user={user} />
         {user.role === 'driver' && <DriverSettings user={user} />}
         <Button
           variant="danger"

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../Components/Banner';
 import { BottomSheet } from '../../Components/BottomSheet';
@@ -6,11 +7,20 @@ import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useSessionController } from '../../Hooks/useRuntime';
 import { useSyncStatus } from '../../Hooks/useSync';
 
+/** First tries to send what is pending, then warns about what is left. Cancel is the primary action. */
 export const SignOutSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const session = useSessionController();
   const { pendingCount } = useSyncStatus();
+  const [hasAttemptEnded, setHasAttemptEnded] = useState(false);
+
   const signOut = useAsyncAction(session.signOut);
+  const isSending = pendingCount > 0 && !hasAttemptEnded;
+  const losesItems = pendingCount > 0 && hasAttemptEnded;
+
+  useEffect(() => {
+    session.sendPendingItems().then(() => setHasAttemptEnded(true));
+  }, [session]);
 
   return (
     <BottomSheet
@@ -21,21 +31,32 @@ export const SignOutSheet = ({ onClose }) => {
         <>
           <Button
             variant="danger"
-            title={t(
-              pendingCount > 0 ? 'signOut.confirmLoss' : 'signOut.action',
-            )}
-            isLoading={signOut.isRunning}
+            title={t(losesItems ? 'signOut.confirmLoss' : 'signOut.action')}
+            disabled={isSending}
+            isLoading={isSending || signOut.isRunning}
             onPress={signOut.run}
           />
-          <Button title={t('common.cancel')} onPress={onClose} />
+          <Button
+            title={t('common.cancel')}
+            disabled={signOut.isRunning}
+            onPress={onClose}
+          />
         </>
       }
     >
-      {pendingCount > 0 && (
+      {isSending && (
+        <Banner
+          icon="cloud-upload-outline"
+          title={t('signOut.sending', { count: pendingCount })}
+          message={t('signOut.sendingHint')}
+        />
+      )}
+      {losesItems && (
         <Banner
           tone="danger"
           icon="alert-outline"
-          message={t('signOut.pendingWarning', { count: pendingCount })}
+          title={t('signOut.pendingWarning', { count: pendingCount })}
+          message={t('signOut.pendingHint')}
         />
       )}
     </BottomSheet>

@@ -94,6 +94,17 @@ export async function openPhone({
     await getButton(t('signIn.submit')).click();
   }
 
+  /** A driver with an open mission gets the location notice, which is accepted by default. */
+  async function signIn(user, { acceptsLocationNotice = true } = {}) {
+    await submitSignIn(user);
+    await page.getByRole('tablist').waitFor();
+    const startDayButton = getText(t('tracking.startDay'));
+    if (acceptsLocationNotice && (await startDayButton.isVisible())) {
+      await getButton(t('tracking.notice.accept')).click();
+      await startDayButton.waitFor({ state: 'hidden' });
+    }
+  }
+
   return {
     page,
     t,
@@ -101,10 +112,7 @@ export async function openPhone({
     getField,
     getText,
     submitSignIn,
-    async signIn(user) {
-      await submitSignIn(user);
-      await page.getByRole('tablist').waitFor();
-    },
+    signIn,
     pressButton: name => getButton(name).click(),
     openTab: tabName =>
       page.getByRole('tab', { name: t(`tabs.${tabName}`) }).click(),
