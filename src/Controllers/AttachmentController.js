@@ -1,65 +1,153 @@
 import uuid from 'react-native-uuid';
+import { hasAttachment } from '../Database/attachmentsTable';
 import { ATTACHMENT_FORMATS } from '../Domain/attachmentFormats';
 import { AppError } from '../Domain/errors';
-import { MAX_ATTACHMENT_BYTES } from '../Domain/limits';
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_PHOTO_COUNT,
+  MAX_SIGNER_NAME_LENGTH,
+  MAX_SVG_PATH_LENGTH,
+  MAX_VOICE_NOTE_DURATION_S,
+} from '../Domain/limits';
+import { listAttachmentsOfKind } from '../Domain/missionDetails';
+import { selectMissionDetails } from '../Redux/missionsSlice';
+import { assertMissionOpen } from './missionGuards';
+import { getPhotoLimit } from './photoLimit';
+import { recordVoice } from './voiceRecording';
+
+function assertWithinLimit({ errorCode, name, value, maxValue }) {
+  if (value > maxValue) {
+    throw new AppError(
+      errorCode,
+      `Attachment limit exceeded: ${name}=${value}, maxValue=${maxValue}`,
+    );
+  }
+}
 
 export function createAttachmentController(scope, { sync }) {
-  const { clock, files } = scope.services;
+  const { clock, database, files, mediaStore } = scope.services;
 
-  /** `storeFile(path)` puts the file in its final location, which happens before its row exists. */
-  async function addAttachment({ storeFile, ...fields }) {
+  // A save can fail after its transaction has committed, so only the table can tell.
+  async function deleteUnreferencedFile({ id, localUri }) {
+    if (!(await hasAttachment(database, id))) {
+      await files.deleteFile(localUri);
+    }
+  }
+
+  /**
+   * `storeFile(path)` puts the file in its final location, which happens before its row exists.
+   * `assertAllowed` runs first, and again under the write lock.
+   */
+  async function addAttachment({ storeFile, assertAllowed, ...fields }) {
+    assertAllowed();
     const id = uuid.v4();
     const { mime, extension } = ATTACHMENT_FORMATS[fields.kind];
     const localUri = `media/${id}.${extension}`;
     try {
       const { bytes, sha256 } = await storeFile(localUri);
-      if (bytes > MAX_ATTACHMENT_BYTES) {
-        throw new AppError(
-          'fileTooLarge',
-          `Attachment is too large: bytes=${bytes}`,
-        );
-      }
-      return await sync.queue.enqueueRecord('attachments', () => ({
-        ...fields,
-        id,
-        localUri,
-        mime,
-        bytes,
-        sha256,
-        createdAt: clock.now(),
-      }));
+      assertWithinLimit({
+        errorCode: 'fileTooLarge',
+        name: 'bytes',
+        value: bytes,
+        maxValue: MAX_ATTACHMENT_BYTES,
+      });
+      return await sync.queue.enqueueRecord('attachments', () => {
+        assertAllowed();
+        const createdAt = clock.now();
+        return { ...fields, id, localUri, mime, bytes, sha256, createdAt };
+      });
     } catch (error) {
-      await files.deleteFile(localUri);
+      await scope.runInBackground(() =>
+        deleteUnreferencedFile({ id, localUri }),
+      );
       throw error;
     }
+  }
+
+  function discardCapture(uri) {
+    scope.runInBackground(() => files.deleteTemporaryFile(uri));
   }
 
   /** The temporary capture outlives a failed save, so that the driver can try again. */
   async function addCapture({ uri, ...fields }) {
     const storeFile = path => files.importFile(uri, path);
     const attachment = await addAttachment({ ...fields, storeFile });
-    scope.runInBackground(() => files.deleteTemporaryFile(uri));
+    discardCapture(uri);
     return attachment;
   }
 
-  function addPhoto({ missionId, uri }) {
-    return addCapture({ missionId, kind: 'photo', uri });
+  /** `fieldKey` is the form field that the photo is taken for, if any. */
+  async function addPhoto({ missionId, uri, fieldKey }) {
+    const photoLimit = await getPhotoLimit(scope, { missionId, fieldKey });
+    function assertAllowed() {
+      const details = selectMissionDetails(scope.getState(), missionId);
+      const photoCount = listAttachmentsOfKind(details, 'photo').length + 1;
+      assertWithinLimit({
+        errorCode:
+          photoCount > MAX_PHOTO_COUNT ? 'photoLimitReached' : 'photosReserved',
+        name: 'photoCount',
+        value: photoCount,
+        maxValue: photoLimit,
+      });
+    }
+    return addCapture({ missionId, kind: 'photo', uri, assertAllowed });
   }
 
   function addVoiceNote({ missionId, uri, durationS }) {
-    return addCapture({ missionId, kind: 'voice', uri, durationS });
+    const assertAllowed = () =>
+      assertWithinLimit({
+        errorCode: 'recordingFailed',
+        name: 'durationS',
+        value: durationS,
+        maxValue: MAX_VOICE_NOTE_DURATION_S,
+      });
+    return addCapture({
+      missionId,
+      kind: 'voice',
+      uri,
+      durationS,
+      assertAllowed,
+    });
   }
 
   function addSignature({ missionId, pngBase64, svgPath, signerName }) {
-    const storeFile = path => files.writeBase64(path, pngBase64);
+    function assertAllowed() {
+      assertMissionOpen(scope.getState(), missionId);
+      assertWithinLimit({
+        errorCode: 'textTooLong',
+        name: 'signerNameLength',
+        value: signerName.length,
+        maxValue: MAX_SIGNER_NAME_LENGTH,
+      });
+      assertWithinLimit({
+        errorCode: 'signatureTooLarge',
+        name: 'svgPathLength',
+        value: svgPath.length,
+        maxValue: MAX_SVG_PATH_LENGTH,
+      });
+    }
     return addAttachment({
       missionId,
       kind: 'signature',
       svgPath,
       signerName,
-      storeFile,
+      storeFile: path => files.writeBase64(path, pngBase64),
+      assertAllowed,
     });
   }
 
-  return { addPhoto, addVoiceNote, addSignature };
+  /** Returns the file on this phone or else a new download URL, which expires after a few minutes. */
+  async function fetchMediaUri({ localUri, remoteKey }) {
+    return localUri ? files.getUri(localUri) : mediaStore.getUrl(remoteKey);
+  }
+
+  return {
+    addPhoto,
+    addVoiceNote,
+    addSignature,
+    discardCapture,
+    fetchMediaUri,
+    getPhotoLimit: photoTarget => getPhotoLimit(scope, photoTarget),
+    recordVoice: options => recordVoice(scope.services, options),
+  };
 }

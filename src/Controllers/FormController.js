@@ -1,27 +1,90 @@
 import uuid from 'react-native-uuid';
+import {
+  buildFormDraftDelete,
+  buildFormDraftUpsert,
+  getFormDraftInputs,
+} from '../Database/formDraftsTable';
+import { AppError } from '../Domain/errors';
+import { isStorableKey, listFormFields } from '../Domain/formFields';
+import { assertFormSize, fitFormResponse } from '../Domain/formResponse';
 import { getLatestFormResponse } from '../Domain/missionDetails';
 import { selectMissionDetails } from '../Redux/missionsSlice';
 import { assertMissionOpen } from './missionGuards';
 
 export function createFormController(scope, { sync }) {
-  /** Each submission is a new record; the highest `revision` is the answer. */
-  function submitForm({ missionId, values }) {
-    return sync.queue.enqueueRecord('formResponses', () => {
+  const { clock, database } = scope.services;
+
+  function getTemplate(missionId) {
+    const { formTemplate } = selectMissionDetails(scope.getState(), missionId);
+    if (!formTemplate) {
+      throw new AppError(
+        'formMissing',
+        `Mission has no form template: missionId=${missionId}`,
+      );
+    }
+    return formTemplate;
+  }
+
+  /** Returns the inputs by field key, or null when there is no draft. */
+  async function loadDraft(missionId) {
+    const templateId = getTemplate(missionId).id;
+    // The lock lets the saves of a screen that has just closed finish first.
+    return scope.runExclusive(() =>
+      getFormDraftInputs(database, { missionId, templateId }),
+    );
+  }
+
+  function saveDraft({ missionId, inputs }) {
+    return scope.runExclusive(() => {
       assertMissionOpen(scope.getState(), missionId);
-      const details = selectMissionDetails(scope.getState(), missionId);
-      const { formTemplate } = details;
-      return {
-        id: uuid.v4(),
+      const draft = {
         missionId,
-        templateId: formTemplate.id,
-        templateVersion: formTemplate.version,
-        revision: (getLatestFormResponse(details)?.revision ?? 0) + 1,
-        fields: formTemplate.fields,
-        values,
-        submittedAt: scope.services.clock.now(),
+        templateId: getTemplate(missionId).id,
+        inputs,
       };
+      assertFormSize(draft);
+      return database.executeBatch([buildFormDraftUpsert(draft)]);
     });
   }
 
-  return { submitForm };
+  function deleteDraft(missionId) {
+    return scope.runExclusive(() =>
+      database.executeBatch([buildFormDraftDelete(missionId)]),
+    );
+  }
+
+  function buildResponse({ missionId, values }) {
+    assertMissionOpen(scope.getState(), missionId);
+    const template = getTemplate(missionId);
+    const details = selectMissionDetails(scope.getState(), missionId);
+    if (!Object.keys(values).every(isStorableKey)) {
+      throw new Error(
+        `Keys of values must come from listFormFields: missionId=${missionId}`,
+      );
+    }
+    return fitFormResponse({
+      id: uuid.v4(),
+      missionId,
+      templateId: template.id,
+      templateVersion: template.version,
+      revision: (getLatestFormResponse(details)?.revision ?? 0) + 1,
+      fields: listFormFields(template),
+      values,
+      submittedAt: clock.now(),
+    });
+  }
+
+  /**
+   * `values` has the keys of `listFormFields`. Each submission is a new record; the highest
+   * `revision` is the answer.
+   */
+  async function submitForm({ missionId, values }) {
+    const response = await sync.queue.enqueueRecord('formResponses', () =>
+      buildResponse({ missionId, values }),
+    );
+    await scope.runInBackground(() => deleteDraft(missionId));
+    return response;
+  }
+
+  return { loadDraft, saveDraft, deleteDraft, submitForm };
 }

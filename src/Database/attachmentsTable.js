@@ -35,3 +35,10 @@ export function buildRemoteKeyUpdate(attachmentId, remoteKey) {
 export function listAttachments(database) {
   return database.query('SELECT * FROM attachments ORDER BY rowid');
 }
+
+export async function hasAttachment(database, attachmentId) {
+  const rows = await database.query('SELECT id FROM attachments WHERE id = ?', [
+    attachmentId,
+  ]);
+  return rows.length > 0;
+}

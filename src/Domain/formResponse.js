@@ -1,0 +1,40 @@
+import { AppError } from './errors';
+import { getLatestFormResponse } from './missionDetails';
+
+/** Below Firestore's 1 MiB for a document, and Android's 2 MB for a SQLite row. */
+const MAX_FORM_BYTES = 900_000;
+
+function isWithinSizeLimit(formRecord) {
+  // encodeURIComponent writes each UTF-8 byte as one character or one %XX escape.
+  const encodedJson = encodeURIComponent(JSON.stringify(formRecord));
+  return encodedJson.replace(/%../g, '_').length <= MAX_FORM_BYTES;
+}
+
+/** `formRecord` is a draft or a response. */
+export function assertFormSize(formRecord) {
+  if (!isWithinSizeLimit(formRecord)) {
+    throw new AppError(
+      'formTooLarge',
+      `Form is too large: missionId=${formRecord.missionId}, maxBytes=${MAX_FORM_BYTES}`,
+    );
+  }
+}
+
+/** Empties the `options` of a response that is too large. Its values hold the chosen ones. */
+export function fitFormResponse(response) {
+  if (isWithinSizeLimit(response)) {
+    return response;
+  }
+  const fields = response.fields.map(field => ({ ...field, options: [] }));
+  const reducedResponse = { ...response, fields };
+  assertFormSize(reducedResponse);
+  return reducedResponse;
+}
+
+/** Returns the latest response to the template that `mission` references now, or null. */
+export function getTemplateResponse({ formTemplateId }, details) {
+  const formResponses = details.formResponses.filter(
+    response => response.templateId === formTemplateId,
+  );
+  return getLatestFormResponse({ formResponses });
+}
