@@ -1,4 +1,5 @@
 import once from 'lodash/once';
+import reject from 'lodash/reject';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
@@ -22,6 +23,7 @@ export function createMapTileController(scope) {
   const { clock, database, files, tileAPI } = scope.services;
   const rowsByKey = new Map();
   const refusedKeys = new Set();
+  let isFull = false;
 
   const isCached = tile => rowsByKey.has(getTileKey(tile));
   const isOutsideArchive = tile =>
@@ -33,7 +35,7 @@ export function createMapTileController(scope) {
     }
   });
 
-  /** Returns the size of the new file, which is 0 where the archive has no tile. */
+  /** Returns the row of the new file, or null where the archive has no tile. */
   async function downloadTile(tile) {
     const tileKey = getTileKey(tile);
     try {
@@ -42,29 +44,37 @@ export function createMapTileController(scope) {
         path: getTilePath(tileKey),
         signal: scope.signal,
       });
-      const row = { tileKey, bytes, downloadedAt: clock.now() };
-      await database.executeBatch([buildMapTileInsert(row)]);
-      rowsByKey.set(tileKey, row);
-      return bytes;
+      return { tileKey, bytes, downloadedAt: clock.now() };
     } catch (error) {
       if (getErrorCode(error) !== 'refused') {
         throw error;
       }
       refusedKeys.add(tileKey);
-      return 0;
+      return null;
+    }
+  }
+
+  async function saveTileWithinLimit(row) {
+    isFull =
+      sumBy([...rowsByKey.values(), row], 'bytes') > MAX_TILE_CACHE_BYTES;
+    if (isFull) {
+      await files.deleteFile(getTilePath(row.tileKey));
+    } else {
+      await database.executeBatch([buildMapTileInsert(row)]);
+      rowsByKey.set(row.tileKey, row);
     }
   }
 
   /** Downloads `tiles` one at a time, in order, while `canContinue()` and the size limit allow. */
   async function downloadTiles(tiles, { canContinue }) {
     await loadRows();
-    let cacheBytes = sumBy([...rowsByKey.values()], 'bytes');
-    for (const tile of tiles) {
-      if (cacheBytes >= MAX_TILE_CACHE_BYTES || !canContinue()) {
+    for (const tile of reject(tiles, isCached)) {
+      if (isFull || !canContinue()) {
         return;
       }
-      if (!isCached(tile) && !isOutsideArchive(tile)) {
-        cacheBytes += await downloadTile(tile);
+      const row = isOutsideArchive(tile) ? null : await downloadTile(tile);
+      if (row) {
+        await saveTileWithinLimit(row);
       }
     }
   }
@@ -83,6 +93,7 @@ export function createMapTileController(scope) {
       await files.deleteFile(getTilePath(tileKey));
       await database.executeBatch([buildMapTileDelete(tileKey)]);
       rowsByKey.delete(tileKey);
+      isFull = false;
     }
   }
 

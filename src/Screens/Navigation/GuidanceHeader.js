@@ -1,0 +1,158 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../Components/AppText';
+import { Gradient } from '../../Components/Gradient';
+import { Icon } from '../../Components/Icon';
+import { doesRouteEndShort } from '../../Domain/guidancePrompts';
+import { RADII, SCREEN_MARGIN } from '../../Themes/metrics';
+import { getManeuverAppearance } from './maneuverAppearance';
+import { useRouteFormatters } from './useRouteFormatters';
+
+// A manoeuvre this close to the previous one leaves no time to read it, so it is shown early.
+const CLOSE_MANEUVER_DISTANCE_M = 100;
+const MIN_REGULAR_SCREEN_HEIGHT = 700;
+const MAX_FONT_SCALE = 1.3;
+
+// A phase without an icon shows a spinner.
+const PHASE_ICONS = {
+  locationDenied: 'map-marker-off-outline',
+  signalLost: 'crosshairs-question',
+  offRoute: 'map-marker-path',
+};
+
+const useHeaderContent = ({ phase, track, progress }, mission) => {
+  const { t } = useTranslation();
+  const { formatDistance } = useRouteFormatters();
+
+  if (phase === 'arrived') {
+    return {
+      icon: 'flag-checkered',
+      title: t(
+        doesRouteEndShort(track.route)
+          ? 'guidance.routeEnd'
+          : 'guidance.arrived',
+      ),
+      message: mission.address,
+    };
+  }
+  if (phase !== 'guiding') {
+    return {
+      icon: PHASE_ICONS[phase],
+      title: t(`guidance.${phase}.title`),
+      message: t(`guidance.${phase}.hint`, { address: mission.address }),
+    };
+  }
+
+  const maneuver = track.maneuvers[progress.maneuverIndex];
+  const nextManeuver = track.maneuvers[progress.maneuverIndex + 1];
+  const isNextClose =
+    nextManeuver && maneuver.distanceM <= CLOSE_MANEUVER_DISTANCE_M;
+  const { icon, title } = getManeuverAppearance(maneuver, t);
+  return {
+    icon,
+    title: formatDistance(progress.maneuverDistanceM),
+    message: title,
+    next: isNextClose ? getManeuverAppearance(nextManeuver, t) : null,
+  };
+};
+
+/** The next manoeuvre, or the reason why there is none. */
+export const GuidanceHeader = ({ guidance, mission }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme().theme;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const { icon, title, message, next } = useHeaderContent(guidance, mission);
+
+  const maneuverVariants = isCompact
+    ? ['display', 'emphasis']
+    : ['hero', 'title'];
+  const [titleVariant, messageVariant] =
+    guidance.phase === 'guiding' ? maneuverVariants : ['title', 'notice'];
+  const iconSize = isCompact ? 48 : 64;
+
+  return (
+    <Gradient style={[styles.header, { paddingTop: insets.top + 6 }]}>
+      <View style={[styles.icon, { width: iconSize, height: iconSize + 12 }]}>
+        {icon ? (
+          <Icon name={icon} size={iconSize} color="onPrimary" />
+        ) : (
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={colors.onPrimary}
+          />
+        )}
+      </View>
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {next && (
+            <View
+              accessible
+              role="img"
+              aria-label={`${t('guidance.then')} ${next.title}`}
+              style={styles.next}
+            >
+              <AppText variant="secondaryStrong" color="onPrimary">
+                {t('guidance.then')}
+              </AppText>
+              <Icon name={next.icon} size={22} color="onPrimary" />
+            </View>
+          )}
+        </View>
+        <AppText
+          testID="guidance-instruction"
+          aria-live="polite"
+          variant={messageVariant}
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {message}
+        </AppText>
+      </View>
+    </Gradient>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 16,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  icon: { alignItems: 'center', justifyContent: 'center' },
+  text: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  title: { flexShrink: 1 },
+  next: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onHeaderFill,
+  },
+}));
