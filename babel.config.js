@@ -5,4 +5,11 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // A function, because Metro also loads this file with no file name, for its cache key.
+      test: filePath => Boolean(filePath?.endsWith('phoneEntry.js')),
+      plugins: ['transform-inline-environment-variables'],
+    },
+  ],
 };

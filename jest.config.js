@@ -6,11 +6,16 @@ const UNTRANSPILED_PACKAGES = [
   '@rneui',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
+  '@iternio',
   '@math.gl',
+  '@sayem314',
   'immer',
+  'is-network-error',
   'jose',
   'kdbush',
+  'nitro-core',
   'p-limit',
+  'p-retry',
   'react-redux',
   'standard-navigation',
   'supercluster',
@@ -50,10 +55,26 @@ function createReactNativeProject(name) {
   };
 }
 
+/** Runs test/platform with the files of one platform. A `.android.test.js` file skips the other. */
+function createPlatformProject(platform) {
+  const project = createReactNativeProject('platform');
+  return {
+    ...project,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['**/+([a-zA-Z]).test.js', `**/*.${platform}.test.js`],
+    setupFilesAfterEnv: [
+      ...project.setupFilesAfterEnv,
+      '<rootDir>/test/platform/fakes/setUpPlatform.js',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 90_000,
   projects: [
     ...['unit', 'rules', 'integration', 'e2e'].map(createNodeProject),
-    ...['screens', 'platform'].map(createReactNativeProject),
+    createReactNativeProject('screens'),
+    ...['android', 'ios'].map(createPlatformProject),
   ],
 };

@@ -1,0 +1,5 @@
+import { findBestLanguageTag } from 'react-native-localize';
+
+export const locale = {
+  getLanguage: () => findBestLanguageTag(['fr', 'en'])?.languageTag ?? 'fr',
+};
