@@ -4,8 +4,7 @@ import {
   connectFirestoreEmulator,
   getFirestore,
 } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { BACKEND_REGION } from '../src/Domain/region';
+import { getFunctions } from 'firebase/functions';
 import { PROJECT_ID } from './environment';
 
 /** Returns Firebase handles that point at the emulators of `environment`. */
@@ -17,12 +16,11 @@ export function connectEmulators({ environment, persistence, appName }) {
   );
   const auth = initializeAuth(app, { persistence });
   const firestore = getFirestore(app);
-  const functions = getFunctions(app, BACKEND_REGION);
+  const functions = getFunctions(app, environment.functionsUrl);
 
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(firestore, host, ports.firestore);
-  connectFunctionsEmulator(functions, host, ports.functions);
   return { auth, firestore, functions };
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useSheetRegistration } from '../Hooks/useOpenSheets';
 import { RADII, SCREEN_MARGIN } from '../Themes/metrics';
 import { AppText } from './AppText';
 import { Toasts } from './Toasts';
@@ -19,6 +20,7 @@ export const BottomSheet = ({
   const styles = useStyles();
   const sheetRef = useRef(null);
 
+  useSheetRegistration();
   useEffect(() => {
     sheetRef.current.show();
   }, []);

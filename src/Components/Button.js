@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minWidth: 64,
     minHeight: PRIMARY_ACTION_HEIGHT,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: RADII.control,
   },

@@ -2,9 +2,14 @@ import truncate from 'lodash/truncate';
 import uuid from 'react-native-uuid';
 import { AppError } from '../Domain/errors';
 import { MAX_CODE_LENGTH, MAX_ITEM_LABEL_LENGTH } from '../Domain/limits';
+import { selectMissionDetails } from '../Redux/missionsSlice';
+import { createDayItemIndexGetter } from './dayItemIndex';
 import { assertMissionOpen } from './missionGuards';
+import { createScanSession } from './scanSession';
 
 export function createScanController(scope, { sync }) {
+  const getDayItemIndex = createDayItemIndexGetter(scope);
+
   function saveScan({ missionId, itemId, code, label, extra, entryMethod }) {
     return sync.queue.enqueueRecord('itemScans', () => {
       assertMissionOpen(scope.getState(), missionId);
@@ -51,5 +56,17 @@ export function createScanController(scope, { sync }) {
     });
   }
 
-  return { recordItemScan, addExtraItem };
+  function createSession(missionId) {
+    return createScanSession({
+      clock: scope.services.clock,
+      saveMatch: recordItemScan,
+      getContext: () => ({
+        itemIndex: getDayItemIndex(),
+        isItemExpected: item => item.missionId === missionId,
+        itemScans: selectMissionDetails(scope.getState(), missionId).itemScans,
+      }),
+    });
+  }
+
+  return { createSession, recordItemScan, addExtraItem };
 }

@@ -6,6 +6,7 @@ import { createFormController } from './FormController';
 import { createMapTileController } from './MapTileController';
 import { createMissionController } from './MissionController';
 import { createNavigationController } from './NavigationController';
+import { createParcelLookupController } from './ParcelLookupController';
 import { createPrivacyController } from './PrivacyController';
 import { createScanController } from './ScanController';
 import { createSyncController } from './SyncController';
@@ -24,8 +25,9 @@ export function createControllers(scope) {
     mapTiles,
     missions: createMissionController(scope, { sync, tracking }),
     scans: createScanController(scope, { sync }),
+    parcelLookup: createParcelLookupController(scope),
     forms: createFormController(scope, { sync, attachments }),
-    navigation: createNavigationController(scope, { mapTiles }),
+    navigation: createNavigationController(scope, { mapTiles, tracking }),
     badge: createBadgeController(scope),
     account: createAccountController(scope, { sync }),
     privacy: createPrivacyController(scope),

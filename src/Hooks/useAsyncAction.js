@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { getErrorCode } from '../Domain/errors';
+import { useErrorToast } from './useErrorToast';
 
 /**
  * Wraps an async user action. `run` ignores a second tap while the first is running and never
  * rejects: a failure sets `errorCode` and shows a toast, unless the screen shows it inline.
  */
 export const useAsyncAction = (performAction, { showsToast = true } = {}) => {
-  const { t } = useTranslation();
+  const showErrorToast = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
   const isRunningRef = useRef(false);
@@ -25,10 +24,7 @@ export const useAsyncAction = (performAction, { showsToast = true } = {}) => {
     } catch (error) {
       setErrorCode(getErrorCode(error));
       if (showsToast) {
-        Toast.show({
-          type: 'error',
-          text1: t(`errors.${getErrorCode(error)}`),
-        });
+        showErrorToast(error);
       }
     } finally {
       isRunningRef.current = false;

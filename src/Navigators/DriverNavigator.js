@@ -2,6 +2,7 @@ import { ChangePasswordScreen } from '../Screens/Account/ChangePasswordScreen';
 import { BadgeScreen } from '../Screens/Badge/BadgeScreen';
 import { FormScreen } from '../Screens/Form/FormScreen';
 import { MissionDetailScreen } from '../Screens/MissionDetail/MissionDetailScreen';
+import { StoredMissionGuard } from '../Screens/MissionDetail/StoredMissionGuard';
 import { NavigationScreen } from '../Screens/Navigation/NavigationScreen';
 import { PhotoScreen } from '../Screens/Photo/PhotoScreen';
 import { PhotoViewerScreen } from '../Screens/Photo/PhotoViewerScreen';
@@ -26,27 +27,40 @@ const TABS = [
 
 const DriverTabs = () => <RouteTabs tabs={TABS} />;
 
-const ROUTES = [
-  { name: 'Tabs', component: DriverTabs },
+const WITHOUT_BACK_GESTURE = { gestureEnabled: false };
+
+// Each of these takes a `missionId` parameter.
+const MISSION_ROUTES = [
   { name: 'MissionDetail', component: MissionDetailScreen },
   {
     name: 'Navigation',
     component: NavigationScreen,
-    options: { gestureEnabled: false },
+    options: WITHOUT_BACK_GESTURE,
   },
   { name: 'Scanner', component: ScannerScreen },
   { name: 'Photo', component: PhotoScreen },
-  {
-    name: 'PhotoViewer',
-    component: PhotoViewerScreen,
-    options: { gestureEnabled: false },
-  },
   { name: 'VoiceNote', component: VoiceNoteScreen },
   { name: 'Form', component: FormScreen },
   {
     name: 'Signature',
     component: SignatureScreen,
-    options: { gestureEnabled: false },
+    options: WITHOUT_BACK_GESTURE,
+  },
+];
+
+const renderMissionLayout = ({ route, children }) => (
+  <StoredMissionGuard missionId={route.params.missionId}>
+    {children}
+  </StoredMissionGuard>
+);
+
+const ROUTES = [
+  { name: 'Tabs', component: DriverTabs },
+  ...MISSION_ROUTES.map(route => ({ ...route, layout: renderMissionLayout })),
+  {
+    name: 'PhotoViewer',
+    component: PhotoViewerScreen,
+    options: WITHOUT_BACK_GESTURE,
   },
   { name: 'SyncQueue', component: SyncQueueScreen },
   { name: 'YourData', component: YourDataScreen },

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { fleetSlice } from './fleetSlice';
 import { missionsSlice } from './missionsSlice';
+import { parcelLookupSlice } from './parcelLookupSlice';
 import { sessionReset, sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
 import { trackingSlice } from './trackingSlice';
@@ -9,6 +10,7 @@ const combinedReducer = combineSlices(
   sessionSlice,
   missionsSlice,
   syncSlice,
+  parcelLookupSlice,
   trackingSlice,
   fleetSlice,
 );

@@ -34,6 +34,10 @@ export function createFakeFiles() {
   return {
     getUri: path => `file:///documents/${path}`,
     hasFile: async path => contentsByPath.has(path),
+    listFiles: async directory =>
+      [...contentsByPath.keys()].filter(path =>
+        path.startsWith(`${directory}/`),
+      ),
     importFile: async (uri, path) => saveContent(path, contentsByPath.get(uri)),
     writeBase64: async (path, base64) =>
       saveContent(path, Buffer.from(base64, 'base64')),

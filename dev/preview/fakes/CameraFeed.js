@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { drawParcelScene } from '../../fakes/parcelScene';
 import { getControls, subscribeToControls } from '../previewControls';
 
@@ -50,15 +50,17 @@ export const CameraFeed = ({
     () => getControls().usesWebcam,
   );
 
+  const reportError = useEffectEvent(onError);
+
   useEffect(() => {
     const canvas = canvasRef.current;
     const context = canvas.getContext('2d', { willReadFrequently: true });
     if (usesWebcam) {
-      return isActive ? playWebcam(canvas, onError) : undefined;
+      return isActive ? playWebcam(canvas, () => reportError()) : undefined;
     }
     Object.assign(canvas, { width: 900, height: 1200 });
     drawScene(context);
-  }, [canvasRef, isActive, usesWebcam, drawScene, onError]);
+  }, [canvasRef, isActive, usesWebcam, drawScene]);
 
   return <canvas ref={canvasRef} style={CANVAS_STYLE} />;
 };

@@ -50,6 +50,8 @@ export async function createFakeFiles() {
   return {
     getUri: path => urisByPath.get(path),
     hasFile: async path => urisByPath.has(path),
+    listFiles: async directory =>
+      [...urisByPath.keys()].filter(path => path.startsWith(`${directory}/`)),
     importFile: async (uri, path) => saveBlob(path, await readUri(uri)),
     writeBase64: async (path, base64) =>
       saveBlob(path, await readUri(`data:;base64,${base64}`)),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getPrintableCode } from '../../Domain/barcodeMatching';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
@@ -23,7 +24,7 @@ export const ItemRow = ({ item, isMissionClosed }) => {
     <ListRow
       leading={<Icon {...ITEM_ICONS[isScanned ? 'scanned' : unscannedState]} />}
       title={item.label || t(item.extra ? 'items.extraItem' : 'items.item')}
-      subtitle={item.code}
+      subtitle={getPrintableCode(item.code)}
       trailing={
         <View style={styles.state}>
           <AppText variant="secondary" color="textSecondary">

@@ -45,6 +45,11 @@ const DOWNLOADED_TABLES = [
     version INTEGER NOT NULL,
     fields TEXT NOT NULL
   )`,
+  `CREATE TABLE fleetSummary (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    summaryJson TEXT NOT NULL,
+    receivedAt INTEGER NOT NULL
+  )`,
 ];
 
 const PHONE_WRITTEN_TABLES = [
@@ -111,7 +116,6 @@ const PHONE_WRITTEN_TABLES = [
     record TEXT NOT NULL,
     bytes INTEGER NOT NULL,
     retryCount INTEGER NOT NULL DEFAULT 0,
-    lastAttemptAt INTEGER NOT NULL DEFAULT 0,
     nextAttemptAt INTEGER NOT NULL DEFAULT 0,
     errorCode TEXT,
     blocksChannel INTEGER NOT NULL DEFAULT 0

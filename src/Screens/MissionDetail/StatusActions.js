@@ -5,6 +5,7 @@ import { BUTTON_WIDTHS, ButtonRow } from '../../Components/ButtonRow';
 import { listCompletionBlockers } from '../../Domain/missionCompletion';
 import { getNextStatuses } from '../../Domain/missionStatus';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
+import { useIsNarrowScreen } from '../../Hooks/useIsNarrowScreen';
 import { useControllers, useServices } from '../../Hooks/useRuntime';
 import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { BlockersSheet } from './BlockersSheet';
@@ -15,6 +16,7 @@ export const StatusActions = ({ mission, details }) => {
   const { t } = useTranslation();
   const { missions } = useControllers();
   const { vibration } = useServices();
+  const isNarrow = useIsNarrowScreen();
   const [showsBlockers, setShowsBlockers] = useState(false);
   /** 'partial' or 'failed' while the reason sheet is open. */
   const [reasonStatus, setReasonStatus] = useState(null);
@@ -53,7 +55,7 @@ export const StatusActions = ({ mission, details }) => {
           />
         ))}
         <Button
-          icon={STATUS_APPEARANCE[primaryStatus].icon}
+          icon={isNarrow ? null : STATUS_APPEARANCE[primaryStatus].icon}
           title={t(`statusAction.${primaryStatus}`)}
           style={BUTTON_WIDTHS.wide}
           onPress={handlePrimaryPress}

@@ -6,12 +6,16 @@ import { SyncBadge } from '../../Components/SyncBadge';
 import { TabHeader } from '../../Components/TabHeader';
 import { isClosedStatus } from '../../Domain/missionStatus';
 import { useFormatters } from '../../Hooks/useFormatters';
+import { useIsNarrowScreen } from '../../Hooks/useIsNarrowScreen';
+import { useSyncStatus } from '../../Hooks/useSync';
 import { TrackingIndicator } from '../Tracking/TrackingIndicator';
 import { RouteProgress } from './RouteProgress';
 
 export const TodayHeader = ({ missions, currentMission, nowMs }) => {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
+  const { pendingCount } = useSyncStatus();
+  const isNarrow = useIsNarrowScreen();
   const doneCount = missions.filter(mission =>
     isClosedStatus(mission.status),
   ).length;
@@ -20,7 +24,7 @@ export const TodayHeader = ({ missions, currentMission, nowMs }) => {
     <TabHeader
       overline={upperFirst(formatWeekdayDate(nowMs))}
       title={t('today.title')}
-      trailing={<SyncBadge />}
+      trailing={<SyncBadge isCompact={isNarrow && pendingCount > 0} />}
     >
       {missions.length > 0 && (
         <View style={styles.progress}>
