@@ -25,6 +25,12 @@ export function createFormController(scope, { sync }) {
     return formTemplate;
   }
 
+  /** Rejects with `formMissing` when the server has no usable template either. */
+  async function downloadTemplate(missionId) {
+    await sync.refreshRoute();
+    return getTemplate(missionId);
+  }
+
   /** Returns the inputs by field key, or null when there is no draft. */
   async function loadDraft(missionId) {
     const templateId = getTemplate(missionId).id;
@@ -86,5 +92,5 @@ export function createFormController(scope, { sync }) {
     return response;
   }
 
-  return { loadDraft, saveDraft, deleteDraft, submitForm };
+  return { downloadTemplate, loadDraft, saveDraft, deleteDraft, submitForm };
 }

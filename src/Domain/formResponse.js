@@ -3,11 +3,20 @@ import { getLatestFormResponse } from './missionDetails';
 
 /** Below Firestore's 1 MiB for a document, and Android's 2 MB for a SQLite row. */
 const MAX_FORM_BYTES = 900_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** encodeURIComponent writes each UTF-8 byte as one character or one %XX escape. */
+function countUtf8Bytes(text) {
+  return encodeURIComponent(text).replace(/%../g, '_').length;
+}
 
 function isWithinSizeLimit(formRecord) {
-  // encodeURIComponent writes each UTF-8 byte as one character or one %XX escape.
-  const encodedJson = encodeURIComponent(JSON.stringify(formRecord));
-  return encodedJson.replace(/%../g, '_').length <= MAX_FORM_BYTES;
+  const json = JSON.stringify(formRecord);
+  // A draft is checked on each keystroke, and counting bytes is rarely needed.
+  return (
+    json.length * MAX_BYTES_PER_CODE_UNIT <= MAX_FORM_BYTES ||
+    countUtf8Bytes(json) <= MAX_FORM_BYTES
+  );
 }
 
 /** `formRecord` is a draft or a response. */

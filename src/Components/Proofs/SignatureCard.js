@@ -35,7 +35,7 @@ export const SignatureCard = ({ signature }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   image: {
-    height: 160,
+    height: 180,
     backgroundColor: colors.paper,
     borderRadius: 12,
     borderWidth: 1,

@@ -3,7 +3,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { BUTTON_WIDTHS, ButtonRow } from '../ButtonRow';
 
-/** Asks what to do with an unsaved attachment of `kind`. `leaveGuard` comes from `useLeaveGuard`. */
+/** Asks what to do with an unsaved proof of `kind`. `leaveGuard` comes from `useLeaveGuard`. */
 export const UnsavedProofSheet = ({ kind, leaveGuard, onSave, onDiscard }) => {
   const { t } = useTranslation();
 

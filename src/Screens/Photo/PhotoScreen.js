@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
@@ -92,7 +92,7 @@ export const PhotoScreen = ({ route }) => {
           {t('photo.count', { number: photos.length, total: MAX_PHOTO_COUNT })}
         </AppText>
       }
-      background={
+      content={
         <>
           {hasPermission && (
             <PhotoCamera
@@ -102,20 +102,15 @@ export const PhotoScreen = ({ route }) => {
             />
           )}
           {captureUri && (
-            <View style={[StyleSheet.absoluteFill, styles.cameraCover]} />
+            <Image
+              accessible
+              aria-label={t('photo.review')}
+              source={{ uri: captureUri }}
+              resizeMode="contain"
+              style={styles.capture}
+            />
           )}
         </>
-      }
-      content={
-        captureUri && (
-          <Image
-            accessible
-            aria-label={t('photo.review')}
-            source={{ uri: captureUri }}
-            resizeMode="contain"
-            style={styles.capture}
-          />
-        )
       }
     >
       {captureUri ? (
@@ -165,6 +160,11 @@ export const PhotoScreen = ({ route }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  cameraCover: { backgroundColor: colors.ink },
-  capture: { flex: 1 },
+  // The camera keeps running underneath, so that Retake is immediate.
+  capture: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    backgroundColor: colors.ink,
+  },
 }));

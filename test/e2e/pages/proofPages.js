@@ -10,6 +10,18 @@ const SIGNATURE_POINTS = times(30, index => {
   };
 });
 
+const BADGE_PHOTO_URL = 'https://photos.invalid/lea.svg';
+const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
+  <rect width="100" height="100" fill="#CBD9E6"/>
+  <path d="M26 70V42a24 26 0 0 1 48 0v28z" fill="#4A2E22"/>
+  <path d="M12 100c2-20 16-26 38-26s36 6 38 26z" fill="#085CA7"/>
+  <path d="M42 60h16v15l-8 9-8-9z" fill="#DCA485"/>
+  <ellipse cx="50" cy="45" rx="17" ry="21" fill="#EDBC9E"/>
+  <path d="M31 44c0-30 38-30 38 0-6-3-12-8-15-14-5 7-14 12-23 14z" fill="#4A2E22"/>
+  <path d="M43 46v1M57 46v1" stroke="#33211A" stroke-width="3" stroke-linecap="round"/>
+  <path d="M44 56q6 5 12 0" fill="none" stroke="#A9574B" stroke-width="2" stroke-linecap="round"/>
+</svg>`;
+
 function waitForMissionDetail(phone) {
   return phone
     .getButton(new RegExp(`^${phone.t('tiles.voiceNote')}(,|$)`))
@@ -91,4 +103,12 @@ export async function fillServiceReport(phone) {
   await keepNewPhoto(phone);
   await phone.pressButton(t('form.chooseDate'));
   await phone.getField('Date').fill('2028-03-14');
+}
+
+/** Returns an HTTPS address that the page itself answers with a drawn portrait. */
+export async function serveBadgePhoto({ page }) {
+  await page.route(BADGE_PHOTO_URL, route =>
+    route.fulfill({ contentType: 'image/svg+xml', body: PORTRAIT_SVG }),
+  );
+  return BADGE_PHOTO_URL;
 }

@@ -1,0 +1,68 @@
+import { createRef } from 'react';
+import { SCREEN_MARGIN } from '../../Themes/metrics';
+
+/** Scrolls a form to its fields. `scrollViewProps` go to its ScrollView, `contentRef` to the only child. */
+export function createFieldScroller({ isAnimated }) {
+  const scrollRef = createRef();
+  const contentRef = createRef();
+  const viewsByName = new Map();
+  let scrollOffset = 0;
+  let viewportHeight = 0;
+  let focusedName = null;
+
+  function measureField(name, onMeasure) {
+    viewsByName
+      .get(name)
+      ?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+        onMeasure({
+          top: y - SCREEN_MARGIN,
+          bottom: y + height + SCREEN_MARGIN,
+        }),
+      );
+  }
+
+  function scrollToOffset(y) {
+    scrollRef.current?.scrollTo({ y, animated: isAnimated });
+  }
+
+  // The keyboard shrinks the viewport, and a long answer makes its field taller.
+  function revealFocusedField() {
+    measureField(focusedName, ({ bottom }) => {
+      if (bottom > scrollOffset + viewportHeight) {
+        scrollToOffset(bottom - viewportHeight);
+      }
+    });
+  }
+
+  return {
+    contentRef,
+    scrollViewProps: {
+      ref: scrollRef,
+      scrollEventThrottle: 32,
+      onScroll({ nativeEvent }) {
+        scrollOffset = nativeEvent.contentOffset.y;
+      },
+      onLayout({ nativeEvent }) {
+        viewportHeight = nativeEvent.layout.height;
+        revealFocusedField();
+      },
+      onContentSizeChange: revealFocusedField,
+    },
+    registerField(name, view) {
+      viewsByName.set(name, view);
+    },
+    reportFocus(name) {
+      focusedName = name;
+      revealFocusedField();
+    },
+    reportBlur(name) {
+      if (focusedName === name) {
+        focusedName = null;
+      }
+    },
+    scrollToField(name) {
+      focusedName = null;
+      measureField(name, ({ top }) => scrollToOffset(top));
+    },
+  };
+}
