@@ -1,15 +1,23 @@
+const SERVER_ERROR_STATUSES = [500, 502, 503, 504];
+
 export function createHealthAPI(client, functionsUrl) {
-  /** Only our backend answers 204: a captive portal answers 200 with its own page. */
-  async function isBackendReachable() {
+  /**
+   * Returns 'healthy', 'failing' or 'unreachable'. Only our backend answers 204: a captive portal
+   * answers with its own page.
+   */
+  async function fetchHealth() {
     try {
-      const response = await client.sendPublicRequest(({ signal }) =>
+      const { status } = await client.sendPublicRequest(({ signal }) =>
         fetch(`${functionsUrl}/checkHealth`, { signal }),
       );
-      return response.status === 204;
+      if (status === 204) {
+        return 'healthy';
+      }
+      return SERVER_ERROR_STATUSES.includes(status) ? 'failing' : 'unreachable';
     } catch {
-      return false;
+      return 'unreachable';
     }
   }
 
-  return { isBackendReachable };
+  return { fetchHealth };
 }

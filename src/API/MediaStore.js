@@ -17,6 +17,11 @@ const SERVER_FIELDS = [
   'createdAt',
 ];
 
+function getUploadErrorCode(httpStatus) {
+  const isTemporary = httpStatus >= 500 || [408, 429].includes(httpStatus);
+  return isTemporary ? 'server' : 'refused';
+}
+
 export function createMediaStore({ client, files, clock }) {
   async function sendFile({ localUri, mime }, uploadUrl, parentSignal) {
     if (!(await files.hasFile(localUri))) {
@@ -38,7 +43,7 @@ export function createMediaStore({ client, files, clock }) {
     );
     if (status !== 200) {
       throw new AppError(
-        status >= 500 ? 'server' : 'refused',
+        getUploadErrorCode(status),
         `Upload failed: status=${status}`,
       );
     }

@@ -5,8 +5,12 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore/lite';
+import chunk from 'lodash/chunk';
+import sum from 'lodash/sum';
 import { formTemplateSchema } from '../Domain/documentSchemas';
 import { getErrorCode } from '../Domain/errors';
+
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 /** A query must filter on every field that its rule compares. */
 export function getDriverConstraints(driver) {
@@ -16,34 +20,43 @@ export function getDriverConstraints(driver) {
   ];
 }
 
-function getMissionConstraints({ driver, dates }) {
-  return [...getDriverConstraints(driver), where('date', 'in', dates)];
+/** Calls `runQuery(constraints)` for as many queries as `dates` needs, and joins the results. */
+async function queryMissions({ driver, dates }, runQuery) {
+  const results = await Promise.all(
+    chunk(dates, MAX_IN_FILTER_VALUE_COUNT).map(dateGroup =>
+      runQuery([
+        ...getDriverConstraints(driver),
+        where('date', 'in', dateGroup),
+      ]),
+    ),
+  );
+  return results.flat();
 }
 
 /** Mission and item documents are returned unvalidated, so that one malformed mission can be reported. */
 export function createMissionAPI(client) {
   function fetchMissions({ driver, dates }) {
-    return client.fetchDocuments(
-      'missions',
-      getMissionConstraints({ driver, dates }),
+    return queryMissions({ driver, dates }, constraints =>
+      client.fetchDocuments('missions', constraints),
     );
   }
 
   function fetchUpdatedMissions({ driver, dates, updatedAfterMs }) {
-    return client.fetchDocuments('missions', [
-      ...getMissionConstraints({ driver, dates }),
-      // Stored timestamps have microseconds, which `updatedAfterMs` has lost.
-      where('updatedAt', '>=', Timestamp.fromMillis(updatedAfterMs + 1)),
-    ]);
+    return queryMissions({ driver, dates }, constraints =>
+      client.fetchDocuments('missions', [
+        ...constraints,
+        // Stored timestamps have microseconds, which `updatedAfterMs` has lost.
+        where('updatedAt', '>=', Timestamp.fromMillis(updatedAfterMs + 1)),
+      ]),
+    );
   }
 
   async function countMissions({ driver, dates }) {
-    const missionQuery = query(
-      collection(client.firebase.firestore, 'missions'),
-      ...getMissionConstraints({ driver, dates }),
+    const missions = collection(client.firebase.firestore, 'missions');
+    const snapshots = await queryMissions({ driver, dates }, constraints =>
+      client.sendRequest(() => getCount(query(missions, ...constraints))),
     );
-    const snapshot = await client.sendRequest(() => getCount(missionQuery));
-    return snapshot.data().count;
+    return sum(snapshots.map(snapshot => snapshot.data().count));
   }
 
   function fetchExpectedItems(missionIds) {

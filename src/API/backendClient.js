@@ -9,9 +9,9 @@ import { httpsCallable } from 'firebase/functions';
 import { readSnapshot } from '../Domain/documentSnapshot';
 import { AppError } from '../Domain/errors';
 import { mapFirebaseError } from './errorMapping';
-import { runWithTimeout } from './requestTimeout';
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from './requestTimeout';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+const TOKEN_REJECTION_CODES = ['unauthenticated', 'functions/unauthenticated'];
 
 /** The one path to the backend: every request has a timeout and fails with an AppError. */
 export function createBackendClient({ firebase, clock }) {
@@ -29,18 +29,32 @@ export function createBackendClient({ firebase, clock }) {
   }
 
   // Without a token, the SDKs send the request anonymously and the cause looks like a refusal.
+  async function authenticateUser({ signal, forceRefresh }) {
+    await auth.authStateReady();
+    const authUser = auth.currentUser;
+    if (!authUser) {
+      throw new AppError('sessionExpired', 'Firebase Auth has no current user');
+    }
+    await authUser.getIdToken(forceRefresh);
+    // Auth can take a minute to answer. By then the request may be abandoned, or its user gone.
+    if (signal.aborted || auth.currentUser?.uid !== authUser.uid) {
+      throw new AppError('timeout', 'Request was abandoned before it was sent');
+    }
+    return authUser;
+  }
+
   function sendRequest(request) {
-    return sendPublicRequest(async () => {
-      await auth.authStateReady();
-      const authUser = auth.currentUser;
-      if (!authUser) {
-        throw new AppError(
-          'sessionExpired',
-          'Firebase Auth has no current user',
-        );
+    return sendPublicRequest(async ({ signal }) => {
+      const authUser = await authenticateUser({ signal, forceRefresh: false });
+      try {
+        return await request(authUser);
+      } catch (error) {
+        if (!TOKEN_REJECTION_CODES.includes(error.code)) {
+          throw error;
+        }
+        // Auth judges expiry by the phone's clock, so it keeps an expired token when that moves back.
+        return request(await authenticateUser({ signal, forceRefresh: true }));
       }
-      await authUser.getIdToken();
-      return request(authUser);
     });
   }
 

@@ -1,4 +1,5 @@
 import { routeChangesDismissed } from '../Redux/missionsSlice';
+import { selectAccessErrorCode } from '../Redux/sessionSlice';
 import { createCoalescedTask } from '../Sync/coalescedTask';
 import { createConnectivityMonitor } from '../Sync/connectivityMonitor';
 import { createRequestGate } from '../Sync/requestGate';
@@ -18,21 +19,21 @@ export function createSyncController(scope) {
   const refreshRoute = createCoalescedTask(() =>
     runRefresh(routeRefresher.downloadInFull),
   );
+  const checkRoute = createCoalescedTask(async () => {
+    if (appState.isActive() && connectivity.canSendRequests()) {
+      await runRefresh(routeRefresher.checkForChanges);
+    }
+  });
   const queue = createSyncQueue(scope, {
     requestGate,
     onStatusConflict: () => scope.runInBackground(refreshRoute),
   });
 
-  // A refresh may find that a disabled account is enabled again, which lets the queue resume.
+  // A refresh may queue a status again, or find that a disabled account is enabled again.
   async function runRefresh(refresh) {
+    const hadAccess = selectAccessErrorCode(scope.getState()) === null;
     await requestGate.observeRequest(refresh);
-    scope.runInBackground(queue.drainItems);
-  }
-
-  async function checkRoute() {
-    if (appState.isActive() && connectivity.canSendRequests()) {
-      await runRefresh(routeRefresher.checkForChanges);
-    }
+    scope.runInBackground(hadAccess ? queue.drainItems : queue.retryItems);
   }
 
   function synchronizeInBackground() {
@@ -42,7 +43,7 @@ export function createSyncController(scope) {
 
   function handleAppStateChange(isActive) {
     if (isActive) {
-      scope.runInBackground(queue.retryItems);
+      scope.runInBackground(retryNow);
       scope.runInBackground(checkRoute);
     }
   }
@@ -59,6 +60,7 @@ export function createSyncController(scope) {
     connectivity.start();
     scope.onClose(appState.subscribe(handleAppStateChange));
     scope.repeatTask(ROUTE_CHECK_INTERVAL_MS, checkRoute);
+    // The backoff timers of the previous process are gone.
     scope.runInBackground(queue.retryItems);
     if (!isRouteFresh) {
       scope.runInBackground(checkRoute);

@@ -1,13 +1,17 @@
-import { ERROR_RETRY_COUNT } from '../Domain/retryPolicy';
+import { ERROR_RETRY_COUNT, isItemRefused } from '../Domain/retryPolicy';
 
-function parseQueueRow(row) {
-  return { ...row, record: JSON.parse(row.record) };
+async function queryItems(database, clauses, params) {
+  const rows = await database.query(
+    `SELECT * FROM queueItems ${clauses}`,
+    params,
+  );
+  return rows.map(row => ({ ...row, record: JSON.parse(row.record) }));
 }
 
 export function buildQueueItemInsert({ channel, collection, record, bytes }) {
   return [
-    `INSERT INTO queueItems (id, channel, collection, missionId, record, bytes)
-     VALUES (?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO queueItems (id, channel, collection, missionId, record, bytes, blocksChannel)
+     VALUES (?, ?, ?, ?, ?, ?, 1)`,
     [
       record.id,
       channel,
@@ -19,27 +23,33 @@ export function buildQueueItemInsert({ channel, collection, record, bytes }) {
   ];
 }
 
-export function buildQueueItemDelete(itemId) {
-  return ['DELETE FROM queueItems WHERE id = ?', [itemId]];
+/** `queueIndex` is never reused, so a late acknowledgement cannot delete a newer item. */
+export function buildQueueItemDelete({ queueIndex }) {
+  return ['DELETE FROM queueItems WHERE queueIndex = ?', [queueIndex]];
 }
 
 export function buildLatestPositionDelete() {
   return ["DELETE FROM queueItems WHERE collection = 'driverPositions'", []];
 }
 
-export function buildQueueFailureUpdate(failure) {
+export function buildQueueFailureUpdate(item) {
   return [
-    `UPDATE queueItems
-     SET retryCount = ?, lastAttemptAt = ?, nextAttemptAt = ?, errorCode = ?, blocksChannel = ?
-     WHERE id = ?`,
+    `UPDATE queueItems SET retryCount = ?, nextAttemptAt = ?, errorCode = ?, blocksChannel = ?
+     WHERE queueIndex = ?`,
     [
-      failure.retryCount,
-      failure.lastAttemptAt,
-      failure.nextAttemptAt,
-      failure.errorCode,
-      Number(failure.blocksChannel),
-      failure.id,
+      item.retryCount,
+      item.nextAttemptAt,
+      item.errorCode,
+      Number(!isItemRefused(item)),
+      item.queueIndex,
     ],
+  ];
+}
+
+export function buildBackoffEnd({ queueIndex }) {
+  return [
+    'UPDATE queueItems SET nextAttemptAt = 0 WHERE queueIndex = ?',
+    [queueIndex],
   ];
 }
 
@@ -50,42 +60,40 @@ export function buildBackoffReset() {
   ];
 }
 
-/** Lists, in insertion order, the items that are due and those that block the channel until they are. */
-export async function listChannelHead(
-  database,
-  { channel, nowMs, maxItemCount },
-) {
-  const rows = await database.query(
-    `SELECT * FROM queueItems
-     WHERE channel = ? AND (blocksChannel = 1 OR nextAttemptAt <= ? OR lastAttemptAt > ?)
-     ORDER BY queueIndex LIMIT ?`,
-    [channel, nowMs, nowMs, maxItemCount],
+/** Lists a channel's oldest items that were never refused, including those in backoff. */
+export function listChannelHead(database, { channel, maxItemCount }) {
+  return queryItems(
+    database,
+    'WHERE channel = ? AND blocksChannel = 1 ORDER BY queueIndex LIMIT ?',
+    [channel, maxItemCount],
   );
-  return rows.map(parseQueueRow);
 }
 
-export async function getLatestPositionItem(database) {
-  const [row] = await database.query(
-    "SELECT * FROM queueItems WHERE collection = 'driverPositions'",
+/** Lists a channel's oldest items that are not in backoff, including refused ones. */
+export function listDueItems(database, { channel, maxItemCount }) {
+  return queryItems(
+    database,
+    'WHERE channel = ? AND nextAttemptAt = 0 ORDER BY queueIndex LIMIT ?',
+    [channel, maxItemCount],
   );
-  return row ? parseQueueRow(row) : null;
 }
 
-/** Returns the channel's earliest attempt time after `afterMs`, or null. */
-export async function getNextAttemptAt(database, { channel, afterMs }) {
-  const [{ attemptAt }] = await database.query(
-    'SELECT MIN(nextAttemptAt) AS attemptAt FROM queueItems WHERE channel = ? AND nextAttemptAt > ?',
-    [channel, afterMs],
+export async function getOldestItem(database, collection) {
+  const [item] = await queryItems(
+    database,
+    'WHERE collection = ? ORDER BY queueIndex LIMIT 1',
+    [collection],
   );
-  return attemptAt;
+  return item ?? null;
 }
 
 /** Lists the queued user actions. Positions are not user actions. */
-export async function listActionItems(database) {
-  const rows = await database.query(
-    "SELECT * FROM queueItems WHERE channel <> 'positions' ORDER BY queueIndex",
+export function listActionItems(database) {
+  return queryItems(
+    database,
+    "WHERE channel <> 'positions' ORDER BY queueIndex",
+    [],
   );
-  return rows.map(parseQueueRow);
 }
 
 export async function listActionItemIds(database) {
@@ -104,12 +112,14 @@ export async function countActionItems(database) {
   return counts;
 }
 
-/** Returns the queued position history as one entry, or null when there is none. */
-export async function getPositionHistorySummary(database) {
-  const [summary] = await database.query(
-    `SELECT COUNT(*) AS fixCount, SUM(bytes) AS bytes, MAX(retryCount) AS retryCount,
-       MAX(nextAttemptAt) AS nextAttemptAt, MAX(errorCode) AS errorCode
+/** Returns the queued position history as one item, with the state of its oldest fix, or null. */
+export async function getPositionHistoryItem(database) {
+  const oldestItem = await getOldestItem(database, 'positionFixes');
+  const [{ fixCount, bytes }] = await database.query(
+    `SELECT COUNT(*) AS fixCount, SUM(bytes) AS bytes
      FROM queueItems WHERE collection = 'positionFixes'`,
   );
-  return summary.fixCount > 0 ? summary : null;
+  return oldestItem && fixCount > 0
+    ? { ...oldestItem, bytes, record: { fixCount } }
+    : null;
 }

@@ -1,25 +1,20 @@
+import pLimit from 'p-limit';
+
 /**
  * Returns a function that runs the async `runTask`, one run at a time. Requests made during a run
- * cause one more run. The returned promise settles when no request is left.
+ * share the next one, so each caller gets the outcome of a run that started after its request.
  */
 export function createCoalescedTask(runTask) {
-  let activeRun = null;
-  let isRunRequested = false;
+  const runSerially = pLimit(1);
+  let nextRun = null;
 
-  async function runWhileRequested() {
-    try {
-      while (isRunRequested) {
-        isRunRequested = false;
-        await runTask();
-      }
-    } finally {
-      activeRun = null;
-    }
+  function startRun() {
+    nextRun = null;
+    return runTask();
   }
 
   return function requestRun() {
-    isRunRequested = true;
-    activeRun ??= runWhileRequested();
-    return activeRun;
+    nextRun ??= runSerially(startRun);
+    return nextRun;
   };
 }

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import { buildExpectedItemsReplacement } from '../Database/expectedItemsTable';
 import { buildFormTemplateUpsert } from '../Database/formTemplatesTable';
 import {
@@ -5,18 +7,38 @@ import {
   buildMissionUpsert,
 } from '../Database/missionsTable';
 import { hasMissionChanged, mergeMission } from '../Domain/missionMerge';
+import { isStatusAhead } from '../Domain/missionStatus';
 import { selectMission, selectMissionDetails } from '../Redux/missionsSlice';
+import { buildQueueInsert } from './queueStorage';
 
-function getChangeType(state, nextVersion) {
-  const missionId = nextVersion.mission.id;
-  const mission = selectMission(state, missionId);
-  if (!mission || mission.deleted) {
+function getChangeType(localVersion, nextVersion) {
+  if (!localVersion.mission || localVersion.mission.deleted) {
     return 'added';
   }
-  const { expectedItems } = selectMissionDetails(state, missionId);
-  return hasMissionChanged({ mission, expectedItems }, nextVersion)
-    ? 'changed'
-    : null;
+  return hasMissionChanged(localVersion, nextVersion) ? 'changed' : null;
+}
+
+/** Writes only what differs, so that a download without changes holds up no user action. */
+function buildBundleStatements(localVersion, nextVersion) {
+  const { mission, expectedItems, formTemplate } = nextVersion;
+  const statements = [];
+  if (!isEqual(mission, localVersion.mission)) {
+    statements.push(buildMissionUpsert(mission));
+  }
+  if (
+    !isEqual(
+      sortBy(expectedItems, 'id'),
+      sortBy(localVersion.expectedItems, 'id'),
+    )
+  ) {
+    statements.push(
+      ...buildExpectedItemsReplacement(mission.id, expectedItems),
+    );
+  }
+  if (formTemplate) {
+    statements.push(buildFormTemplateUpsert(mission.id, formTemplate));
+  }
+  return statements;
 }
 
 /** Returns the SQL statements that merge a download into `state`, and the changes to announce. */
@@ -26,28 +48,41 @@ export function planDownloadMerge(state, { bundles, removedIds }) {
     removedIds.map(missionId => [missionId, 'removed']),
   );
 
-  for (const {
-    mission: remoteMission,
-    expectedItems,
-    formTemplate,
-  } of bundles) {
-    const localMission = selectMission(state, remoteMission.id);
-    const mission = localMission
-      ? mergeMission(localMission, remoteMission)
-      : remoteMission;
+  for (const bundle of bundles) {
+    const missionId = bundle.mission.id;
+    const localVersion = {
+      mission: selectMission(state, missionId),
+      expectedItems: selectMissionDetails(state, missionId).expectedItems,
+    };
+    const nextVersion = localVersion.mission
+      ? {
+          ...bundle,
+          mission: mergeMission(localVersion.mission, bundle.mission),
+        }
+      : bundle;
 
-    statements.push(
-      buildMissionUpsert(mission),
-      ...buildExpectedItemsReplacement(mission.id, expectedItems),
-    );
-    if (formTemplate) {
-      statements.push(buildFormTemplateUpsert(mission.id, formTemplate));
-    }
-
-    const changeType = getChangeType(state, { mission, expectedItems });
+    statements.push(...buildBundleStatements(localVersion, nextVersion));
+    const changeType = getChangeType(localVersion, nextVersion);
     if (changeType) {
-      routeChanges[mission.id] = changeType;
+      routeChanges[missionId] = changeType;
     }
   }
   return { statements, routeChanges };
+}
+
+/**
+ * The update of a removed mission is dropped. If that mission comes back, the server's status is
+ * behind for good, so its last event is queued again. `stateBeforeQuery` predates the download,
+ * since an event that is acknowledged during the download is not in it yet.
+ */
+export function buildStatusReplays(stateBeforeQuery, bundles) {
+  return bundles.flatMap(({ mission }) => {
+    const { statusEvents } = selectMissionDetails(stateBeforeQuery, mission.id);
+    const localStatus = selectMission(stateBeforeQuery, mission.id)?.status;
+    const { synced, ...event } =
+      statusEvents.find(({ to }) => to === localStatus) ?? {};
+    return synced && isStatusAhead(localStatus, mission.status)
+      ? [buildQueueInsert('statusEvents', event)]
+      : [];
+  });
 }

@@ -4,8 +4,10 @@ import { isMissionListed } from '../Domain/missionListing';
 import { addDays, getWorkDate, getWorkDayStartMs } from '../Domain/workDay';
 import { malformedMissionsCounted } from '../Redux/missionsSlice';
 import { planDownloadMerge } from './downloadMerge';
-import { downloadMissionBundles, downloadSentRecords } from './missionDownload';
+import { downloadMissionBundles } from './missionDownload';
+import { downloadSentRecords } from './sentRecords';
 
+/** Returns the SQL statements that store the driver's day. */
 async function downloadDriverDay(
   scope,
   { user: driver, employer },
@@ -15,28 +17,36 @@ async function downloadDriverDay(
   const nowMs = clock.now();
   const workDate = getWorkDate(nowMs, employer.timeZone);
   const dates = [addDays(workDate, -1), workDate];
+  const receivedSinceMs = getWorkDayStartMs(dates[0], employer.timeZone);
 
-  const missionDocuments = await missionAPI.fetchMissions({ driver, dates });
-  const { bundles, malformedIds } = await downloadMissionBundles(missionAPI, {
-    missionDocuments,
-    isMissionNeeded: mission => isMissionListed(mission, { workDate, nowMs }),
-    isTemplateNeeded: mission => mission.formTemplateId !== null,
-    onProgress,
-  });
-  const sentRecords = await downloadSentRecords(recordAPI, {
-    driver,
-    missionIds: new Set(bundles.map(bundle => bundle.mission.id)),
-    receivedSinceMs: getWorkDayStartMs(dates[0], employer.timeZone),
-  });
-
+  const downloadRoute = async () =>
+    downloadMissionBundles(missionAPI, {
+      missionDocuments: await missionAPI.fetchMissions({ driver, dates }),
+      isMissionNeeded: mission => isMissionListed(mission, { workDate, nowMs }),
+      getStoredTemplateId: () => null,
+      onProgress,
+    });
+  const [{ bundles, malformedIds }, sentRecords] = await Promise.all([
+    downloadRoute(),
+    downloadSentRecords(recordAPI, { driver, receivedSinceMs }),
+  ]);
   scope.dispatch(malformedMissionsCounted(malformedIds.length));
-  return [
-    ...planDownloadMerge(scope.getState(), { bundles, removedIds: [] })
-      .statements,
-    ...sentRecords.map(({ collection, record }) =>
+
+  // A malformed mission finds its records once it is repaired.
+  const missionIds = new Set([
+    ...bundles.map(bundle => bundle.mission.id),
+    ...malformedIds,
+  ]);
+  const recordInserts = sentRecords
+    .filter(({ record }) => missionIds.has(record.missionId))
+    .map(({ collection, record }) =>
       RECORD_TABLES[collection].buildInsert(record),
-    ),
-  ];
+    );
+  const { statements } = planDownloadMerge(scope.getState(), {
+    bundles,
+    removedIds: [],
+  });
+  return [...statements, ...recordInserts];
 }
 
 /**

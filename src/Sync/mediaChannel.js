@@ -1,13 +1,19 @@
-import { listDueItems } from './dueItems';
+import { listDueItems } from '../Database/queueItemsTable';
 
 const CONCURRENT_UPLOAD_COUNT = 4;
 
-export function createMediaChannel(scope) {
+/** Uploads files, one per request. They start in insertion order and none waits for another. */
+export function createMediaChannel(scope, { sendingItems }) {
   const { database, mediaStore } = scope.services;
 
-  function listNextItems({ nowMs }) {
-    const maxItemCount = CONCURRENT_UPLOAD_COUNT;
-    return listDueItems(database, { channel: 'media', nowMs, maxItemCount });
+  async function listNextItems() {
+    // Read before the query, whose result may include an item that is acknowledged meanwhile.
+    const sendingIds = sendingItems.listItemIds();
+    const items = await listDueItems(database, {
+      channel: 'media',
+      maxItemCount: CONCURRENT_UPLOAD_COUNT,
+    });
+    return items.filter(item => !sendingIds.includes(item.id)).slice(0, 1);
   }
 
   async function sendItems([item]) {
@@ -17,10 +23,5 @@ export function createMediaChannel(scope) {
     return [{ ...item, remoteKey }];
   }
 
-  return {
-    name: 'media',
-    concurrency: CONCURRENT_UPLOAD_COUNT,
-    listNextItems,
-    sendItems,
-  };
+  return { concurrency: CONCURRENT_UPLOAD_COUNT, listNextItems, sendItems };
 }

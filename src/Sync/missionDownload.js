@@ -2,7 +2,6 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { expectedItemSchema, missionSchema } from '../Domain/documentSchemas';
-import { MISSION_RECORD_COLLECTIONS } from '../Domain/missionDetails';
 
 /** The rules of one query may read 10 documents: these missions and `users/{uid}`. */
 const MAX_MISSIONS_PER_ITEM_QUERY = 9;
@@ -37,25 +36,29 @@ async function fetchTemplatesById(missionAPI, missions) {
   );
 }
 
+export function isLiveDocument(missionDocument) {
+  return missionDocument.deleted !== true;
+}
+
 /**
  * Validates `missionDocuments` and downloads the items and templates of those that
- * `isMissionNeeded` accepts. Returns `{ mission, expectedItems, formTemplate }` bundles, where
- * `formTemplate` is null unless `isTemplateNeeded`, and the ids of malformed missions.
+ * `isMissionNeeded` accepts. A stored template is frozen, so it is not downloaded again.
+ *
+ * Returns `{ mission, expectedItems, formTemplate }` bundles, `malformedIds`, and `incompleteIds`,
+ * which adds the missions whose template is missing.
  */
 export async function downloadMissionBundles(
   missionAPI,
   {
     missionDocuments,
     isMissionNeeded,
-    isTemplateNeeded,
+    getStoredTemplateId,
     onProgress = () => {},
   },
 ) {
   const malformedIds = [];
   const missions = [];
-  for (const missionDocument of missionDocuments.filter(
-    ({ deleted }) => deleted !== true,
-  )) {
+  for (const missionDocument of missionDocuments.filter(isLiveDocument)) {
     const mission = missionSchema.safeParse(missionDocument).data;
     if (!mission) {
       malformedIds.push(missionDocument.id);
@@ -64,6 +67,8 @@ export async function downloadMissionBundles(
     }
   }
 
+  const isTemplateNeeded = ({ id, formTemplateId }) =>
+    formTemplateId !== null && formTemplateId !== getStoredTemplateId(id);
   const [itemsByMissionId, templatesById] = await Promise.all([
     fetchItemsByMissionId(missionAPI, missions, onProgress),
     fetchTemplatesById(missionAPI, missions.filter(isTemplateNeeded)),
@@ -83,29 +88,10 @@ export async function downloadMissionBundles(
       malformedIds.push(mission.id);
     }
   }
-  return { bundles, malformedIds };
-}
 
-/** Downloads what the driver sent earlier for `missionIds`, as `{ collection, record }` entries. */
-export async function downloadSentRecords(
-  recordAPI,
-  { driver, missionIds, receivedSinceMs },
-) {
-  const entryGroups = await Promise.all(
-    MISSION_RECORD_COLLECTIONS.map(async collection => {
-      const records = await recordAPI.fetchDriverRecords({
-        driver,
-        collection,
-        receivedSinceMs,
-      });
-      return records.map(record => ({ collection, record }));
-    }),
-  );
-  const isFileMissing = ({ collection, record }) =>
-    collection === 'attachments' && !record.remoteKey;
-  return entryGroups
-    .flat()
-    .filter(
-      entry => missionIds.has(entry.record.missionId) && !isFileMissing(entry),
-    );
+  const idsWithoutTemplate = bundles
+    .filter(bundle => isTemplateNeeded(bundle.mission) && !bundle.formTemplate)
+    .map(bundle => bundle.mission.id);
+  const incompleteIds = [...malformedIds, ...idsWithoutTemplate];
+  return { bundles, malformedIds, incompleteIds };
 }

@@ -1,28 +1,20 @@
-import { getLatestPositionItem } from '../Database/queueItemsTable';
+import { getOldestItem } from '../Database/queueItemsTable';
 import { getErrorCode } from '../Domain/errors';
-import { isAttemptDue } from '../Domain/retryPolicy';
+import { isInBackoff } from '../Domain/retryPolicy';
 import { selectAccount } from '../Redux/sessionSlice';
-import { listDueItems } from './dueItems';
-
-const MAX_BATCH_ITEM_COUNT = 200;
+import { listNextBatch } from './orderedBatch';
 
 /** Sends the latest position first, then the history in batches. */
 export function createPositionsChannel(scope) {
   const { database, recordAPI } = scope.services;
 
-  async function listNextItems({ nowMs }) {
-    const latestPositionItem = await getLatestPositionItem(database);
+  async function listNextItems() {
+    // The queue holds at most one latest position.
+    const latestPositionItem = await getOldestItem(database, 'driverPositions');
     if (latestPositionItem) {
-      return isAttemptDue(latestPositionItem, nowMs)
-        ? [latestPositionItem]
-        : [];
+      return isInBackoff(latestPositionItem) ? [] : [latestPositionItem];
     }
-    const maxItemCount = MAX_BATCH_ITEM_COUNT;
-    const items = await listDueItems(database, {
-      channel: 'positions',
-      nowMs,
-      maxItemCount,
-    });
+    const items = await listNextBatch(database, 'positions');
     return items.filter(item => item.collection === 'positionFixes');
   }
 
@@ -46,5 +38,5 @@ export function createPositionsChannel(scope) {
     return items;
   }
 
-  return { name: 'positions', concurrency: 1, listNextItems, sendItems };
+  return { concurrency: 1, listNextItems, sendItems };
 }

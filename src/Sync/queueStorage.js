@@ -2,6 +2,7 @@ import { buildRemoteKeyUpdate } from '../Database/attachmentsTable';
 import { buildMissionStatusUpdate } from '../Database/missionsTable';
 import { buildPositionFixInsert } from '../Database/positionFixesTable';
 import {
+  buildBackoffEnd,
   buildBackoffReset,
   buildLatestPositionDelete,
   buildQueueFailureUpdate,
@@ -22,7 +23,7 @@ const CHANNELS_BY_COLLECTION = {
   driverPositions: 'positions',
 };
 
-function buildQueueInsert(collection, record) {
+export function buildQueueInsert(collection, record) {
   const bytes =
     collection === 'attachments' ? record.bytes : JSON.stringify(record).length;
   const channel = CHANNELS_BY_COLLECTION[collection];
@@ -84,7 +85,7 @@ export function createQueueStorage(scope) {
     const remoteKeyUpdates = items
       .filter(item => item.remoteKey)
       .map(item => buildRemoteKeyUpdate(item.id, item.remoteKey));
-    const deletes = items.map(item => buildQueueItemDelete(item.id));
+    const deletes = items.map(buildQueueItemDelete);
     return updateQueue([...remoteKeyUpdates, ...deletes], items);
   }
 
@@ -92,8 +93,8 @@ export function createQueueStorage(scope) {
     saveRecord,
     savePosition,
     removeItems,
-    saveFailures: failures =>
-      updateQueue(failures.map(buildQueueFailureUpdate)),
+    saveFailures: items => updateQueue(items.map(buildQueueFailureUpdate)),
+    endBackoff: items => updateQueue(items.map(buildBackoffEnd)),
     resetBackoff: () => updateQueue([buildBackoffReset()]),
   };
 }

@@ -3,9 +3,8 @@ import { getErrorCode } from '../Domain/errors';
 import { isClosedStatus, isStatusAhead } from '../Domain/missionStatus';
 import { selectMission } from '../Redux/missionsSlice';
 import { selectAccount } from '../Redux/sessionSlice';
-import { listDueItems, takeBatch } from './dueItems';
-
-const MAX_BATCH_ITEM_COUNT = 100;
+import { isLiveDocument } from './missionDownload';
+import { listNextBatch } from './orderedBatch';
 
 /** The rules see only a commit's net change, so each mission gets its last status. */
 function listMissionUpdates(items) {
@@ -36,7 +35,7 @@ export function createRecordsChannel(scope, { onStatusConflict }) {
     );
     return (
       !remoteMission ||
-      remoteMission.deleted === true ||
+      !isLiveDocument(remoteMission) ||
       isClosedStatus(remoteMission.status) ||
       isStatusAhead(remoteMission.status, to)
     );
@@ -70,12 +69,6 @@ export function createRecordsChannel(scope, { onStatusConflict }) {
     return items;
   }
 
-  async function listNextItems({ nowMs }) {
-    const maxItemCount = MAX_BATCH_ITEM_COUNT;
-    return takeBatch(
-      await listDueItems(database, { channel: 'records', nowMs, maxItemCount }),
-    );
-  }
-
-  return { name: 'records', concurrency: 1, listNextItems, sendItems };
+  const listNextItems = () => listNextBatch(database, 'records');
+  return { concurrency: 1, listNextItems, sendItems };
 }

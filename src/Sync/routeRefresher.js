@@ -1,9 +1,10 @@
 import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
 import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
 import pLimit from 'p-limit';
-import { buildAccountUpsert } from '../Database/accountTable';
 import { loadMissions } from '../Database/loadMissions';
+import { countActionItems } from '../Database/queueItemsTable';
 import { getErrorCode } from '../Domain/errors';
 import { isMissionListed } from '../Domain/missionListing';
 import { addDays, getWorkDate } from '../Domain/workDay';
@@ -14,50 +15,49 @@ import {
   selectListedMissions,
   selectMissionDetails,
 } from '../Redux/missionsSlice';
-import {
-  accessRestored,
-  accountUpdated,
-  selectAccount,
-} from '../Redux/sessionSlice';
-import { planDownloadMerge } from './downloadMerge';
-import { downloadMissionBundles } from './missionDownload';
+import { selectAccessErrorCode, selectAccount } from '../Redux/sessionSlice';
+import { queueCounted } from '../Redux/syncSlice';
+import { refreshAccount } from './accountRefresh';
+import { buildStatusReplays, planDownloadMerge } from './downloadMerge';
+import { downloadMissionBundles, isLiveDocument } from './missionDownload';
 
 function getLatestUpdateMs(missionDocuments) {
-  return Math.max(
-    0,
-    ...missionDocuments
-      .map(({ updatedAt }) => updatedAt)
-      .filter(Number.isFinite),
-  );
+  const updateTimes = missionDocuments.map(({ updatedAt }) => updatedAt);
+  return max(updateTimes.filter(Number.isFinite)) ?? 0;
 }
 
 /** Keeps the account and the route of a signed-in user up to date, one refresh at a time. */
 export function createRouteRefresher(scope) {
-  const { authAPI, clock, database, missionAPI } = scope.services;
+  const { clock, database, missionAPI } = scope.services;
   const runSerially = pLimit(1);
-  /** `{ dates, missionDocuments }` as last seen on the server; null until a full download succeeds. */
+  /** `{ dates, missionDocuments, incompleteIds }` of the last download; null after a failed one. */
   let serverView = null;
 
   function getRouteQuery() {
+    const state = scope.getState();
     const nowMs = clock.now();
-    const { user: driver, employer } = selectAccount(scope.getState());
+    const { user: driver, employer } = selectAccount(state);
     const workDate = getWorkDate(nowMs, employer.timeZone);
-    const listedMissions = selectListedMissions(scope.getState(), nowMs);
+    const listedMissions = selectListedMissions(state, nowMs);
     const listedDates = listedMissions.map(mission => mission.date);
     const dates = uniq([addDays(workDate, -1), workDate, ...listedDates]);
     const listedIds = new Set(listedMissions.map(mission => mission.id));
-    return { driver, dates, workDate, nowMs, listedIds };
+    return { state, driver, dates, workDate, nowMs, listedIds };
   }
 
-  function saveDownload(download) {
+  function saveDownload(routeQuery, download) {
     return scope.runExclusive(async () => {
       const { statements, routeChanges } = planDownloadMerge(
         scope.getState(),
         download,
       );
+      statements.push(
+        ...buildStatusReplays(routeQuery.state, download.bundles),
+      );
       if (statements.length > 0) {
         await database.executeBatch(statements);
         scope.dispatch(missionsLoaded(await loadMissions(database)));
+        scope.dispatch(queueCounted(await countActionItems(database)));
         scope.dispatch(routeChanged(routeChanges));
       }
     });
@@ -68,47 +68,29 @@ export function createRouteRefresher(scope) {
     routeQuery,
     { missionDocuments, changedDocuments },
   ) {
-    const state = scope.getState();
-    const { bundles, malformedIds } = await downloadMissionBundles(missionAPI, {
-      missionDocuments: changedDocuments,
-      isMissionNeeded: mission =>
-        routeQuery.listedIds.has(mission.id) ||
-        isMissionListed(mission, routeQuery),
-      isTemplateNeeded: ({ id, formTemplateId }) =>
-        formTemplateId !== null &&
-        formTemplateId !== selectMissionDetails(state, id).formTemplate?.id,
-    });
+    const { state, dates, listedIds } = routeQuery;
+    const { bundles, malformedIds, incompleteIds } =
+      await downloadMissionBundles(missionAPI, {
+        missionDocuments: changedDocuments,
+        isMissionNeeded: mission =>
+          listedIds.has(mission.id) || isMissionListed(mission, routeQuery),
+        getStoredTemplateId: missionId =>
+          selectMissionDetails(state, missionId).formTemplate?.id,
+      });
 
-    const liveDocuments = missionDocuments.filter(
-      ({ deleted }) => deleted !== true,
+    const liveIds = new Set(
+      missionDocuments.filter(isLiveDocument).map(({ id }) => id),
     );
-    const liveIds = new Set(liveDocuments.map(({ id }) => id));
-    const removedIds = [...routeQuery.listedIds].filter(
-      missionId => !liveIds.has(missionId),
-    );
-    await saveDownload({ bundles, removedIds });
+    const removedIds = [...listedIds].filter(id => !liveIds.has(id));
+    await saveDownload(routeQuery, { bundles, removedIds });
 
     scope.dispatch(malformedMissionsCounted(malformedIds.length));
-    // The repair of a malformed mission may not raise its `updatedAt`, so keep downloading in full.
-    serverView =
-      malformedIds.length === 0
-        ? { dates: routeQuery.dates, missionDocuments }
-        : null;
-  }
-
-  async function refreshAccount() {
-    const account = await authAPI.fetchAccount();
-    if (!isEqual(account, selectAccount(scope.getState()))) {
-      await database.executeBatch([buildAccountUpsert(account)]);
-      scope.dispatch(accountUpdated(account));
-    }
-    scope.dispatch(accessRestored());
-    return account;
+    serverView = { dates, missionDocuments, incompleteIds };
   }
 
   async function downloadInFull() {
     serverView = null;
-    const { user } = await refreshAccount();
+    const { user } = await refreshAccount(scope);
     if (user.role === 'driver') {
       const routeQuery = getRouteQuery();
       const missionDocuments = await missionAPI.fetchMissions(routeQuery);
@@ -122,25 +104,30 @@ export function createRouteRefresher(scope) {
   /** Reads only the missions with a newer `updatedAt`. Returns false when that is not enough. */
   async function downloadChanges() {
     const routeQuery = getRouteQuery();
-    if (!isEqual(routeQuery.dates, serverView?.dates)) {
+    const hasAccess = selectAccessErrorCode(routeQuery.state) === null;
+    if (!hasAccess || !isEqual(routeQuery.dates, serverView?.dates)) {
       return false;
     }
-    const updatedAfterMs = getLatestUpdateMs(serverView.missionDocuments);
-    const [changedDocuments, missionCount] = await Promise.all([
+    const { missionDocuments: knownDocuments, incompleteIds } = serverView;
+    const updatedAfterMs = getLatestUpdateMs(knownDocuments);
+    const [updatedDocuments, missionCount] = await Promise.all([
       missionAPI.fetchUpdatedMissions({ ...routeQuery, updatedAfterMs }),
       missionAPI.countMissions(routeQuery),
     ]);
 
     // A reassignment or a hard deletion shows only in the count.
-    const missionDocuments = unionBy(
-      changedDocuments,
-      serverView.missionDocuments,
-      'id',
-    );
+    const missionDocuments = unionBy(updatedDocuments, knownDocuments, 'id');
     if (missionDocuments.length !== missionCount) {
       return false;
     }
-    await applyDocuments(routeQuery, { missionDocuments, changedDocuments });
+    // The repair of an item or a template may not raise the mission's `updatedAt`.
+    const incompleteDocuments = knownDocuments.filter(({ id }) =>
+      incompleteIds.includes(id),
+    );
+    await applyDocuments(routeQuery, {
+      missionDocuments,
+      changedDocuments: unionBy(updatedDocuments, incompleteDocuments, 'id'),
+    });
     return true;
   }
 

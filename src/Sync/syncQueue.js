@@ -1,8 +1,10 @@
 import {
-  getPositionHistorySummary,
+  getPositionHistoryItem,
   listActionItems,
 } from '../Database/queueItemsTable';
+import { createBackoffTimers } from './backoffTimers';
 import { createChannelScheduler } from './channelScheduler';
+import { createCoalescedTask } from './coalescedTask';
 import { createMediaChannel } from './mediaChannel';
 import { createPositionsChannel } from './positionsChannel';
 import { createQueueStorage } from './queueStorage';
@@ -14,13 +16,18 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
   const { database } = scope.services;
   const queueStorage = createQueueStorage(scope);
   const sendingItems = createSendingItems(scope);
+  const backoffTimers = createBackoffTimers(scope, {
+    queueStorage,
+    onItemsDue: drainItems,
+  });
   const schedulers = [
     createRecordsChannel(scope, { onStatusConflict }),
-    createMediaChannel(scope),
     createPositionsChannel(scope),
+    createMediaChannel(scope, { sendingItems }),
   ].map(channel =>
-    createChannelScheduler(scope, {
+    createChannelScheduler({
       channel,
+      backoffTimers,
       queueStorage,
       requestGate,
       sendingItems,
@@ -32,8 +39,7 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
   }
 
   async function retryItems() {
-    schedulers.forEach(scheduler => scheduler.reportBackoffReset());
-    await queueStorage.resetBackoff();
+    await backoffTimers.resetBackoff();
     await drainItems();
   }
 
@@ -49,12 +55,20 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
     scope.runInBackground(drainItems);
   }
 
+  const listItems = () => listActionItems(database);
+
+  // Coalesced, because the Sync queue screen asks again after every acknowledgement.
+  const loadContents = createCoalescedTask(async () => ({
+    items: await listItems(),
+    positionHistoryItem: await getPositionHistoryItem(database),
+  }));
+
   return {
     enqueueRecord,
     enqueuePosition,
     drainItems,
     retryItems,
-    listItems: () => listActionItems(database),
-    getPositionHistory: () => getPositionHistorySummary(database),
+    listItems,
+    loadContents,
   };
 }

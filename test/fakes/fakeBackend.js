@@ -130,7 +130,10 @@ export function createFakeBackend({ user, employer, files }) {
         listDocuments(collection),
       ),
     },
-    healthAPI: { isBackendReachable: async () => failureCode !== 'offline' },
+    healthAPI: {
+      fetchHealth: async () =>
+        failureCode === 'offline' ? 'unreachable' : 'healthy',
+    },
     mediaStore: {
       upload: createEndpoint(upload),
       getUrl: createEndpoint(remoteKey => `https://media.invalid/${remoteKey}`),
