@@ -1,4 +1,5 @@
 import { ChangePasswordScreen } from '../Screens/Account/ChangePasswordScreen';
+import { DriverMapScreen } from '../Screens/DriverMap/DriverMapScreen';
 import { FleetBoardScreen } from '../Screens/FleetBoard/FleetBoardScreen';
 import { CounterMissionsScreen } from '../Screens/FleetMissions/CounterMissionsScreen';
 import { DriverMissionsScreen } from '../Screens/FleetMissions/DriverMissionsScreen';
@@ -14,6 +15,7 @@ const TABS = [
     component: FleetBoardScreen,
     icon: 'view-dashboard-outline',
   },
+  { name: 'DriverMap', component: DriverMapScreen, icon: 'map-outline' },
   { name: 'Settings', component: SettingsScreen, icon: 'cog-outline' },
 ];
 

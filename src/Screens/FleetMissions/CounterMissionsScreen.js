@@ -27,7 +27,7 @@ export const CounterMissionsScreen = ({ route }) => {
   // Each request reads the list from its start, so doubling keeps the total cost linear.
   const loadMoreMissions = () => {
     if (hasMore) {
-      setMaxCount(Math.max(maxCount, missions.length * 2));
+      setMaxCount(missionList.data.maxCount * 2);
     }
   };
 

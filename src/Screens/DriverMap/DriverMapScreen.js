@@ -1,0 +1,92 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../Components/EmptyState';
+import { RefreshFailureBanner } from '../../Components/Fleet/RefreshFailureBanner';
+import { RefreshPill } from '../../Components/Fleet/RefreshPill';
+import { ResourcePlaceholder } from '../../Components/Fleet/ResourcePlaceholder';
+import { Screen, ScreenContent } from '../../Components/Screen';
+import { TabHeader } from '../../Components/TabHeader';
+import { useFleetMissions, useFleetSummary } from '../../Hooks/useFleet';
+import { useServerNowMs } from '../../Hooks/useServerNowMs';
+import { FleetMap } from './FleetMap';
+
+/** A fleet with more missions shows only the selected driver's. */
+const MAX_FLEET_PIN_COUNT = 300;
+const EMPTY_LIST = [];
+
+/** The selected driver is the route's `driverId` parameter, so that other screens can set it. */
+export const DriverMapScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const summary = useFleetSummary();
+  const serverNowMs = useServerNowMs(summary);
+
+  const { drivers = EMPTY_LIST, counts } = summary.data ?? {};
+  const locatedDrivers = useMemo(
+    () => drivers.filter(driver => driver.coordinates),
+    [drivers],
+  );
+  const selectedDriver = drivers.find(
+    ({ id }) => id === route.params?.driverId,
+  );
+
+  const showsMissions =
+    Boolean(selectedDriver) || counts?.total <= MAX_FLEET_PIN_COUNT;
+  const missionList = useFleetMissions({
+    counter: 'total',
+    driverId: selectedDriver?.id,
+    isEnabled: showsMissions,
+  });
+  const missions = (showsMissions && missionList.data?.missions) || EMPTY_LIST;
+
+  const selectDriver = useCallback(
+    driverId => navigation.setParams({ driverId }),
+    [navigation],
+  );
+  const refreshMap = () => {
+    summary.refresh.run();
+    if (showsMissions) {
+      missionList.refresh.run();
+    }
+  };
+
+  return (
+    <Screen>
+      <TabHeader
+        overline={
+          summary.data
+            ? t('fleet.map.locatedCount', { count: locatedDrivers.length })
+            : t('tabs.FleetBoard')
+        }
+        title={t('tabs.DriverMap')}
+        trailing={<RefreshPill resource={summary} onPress={refreshMap} />}
+      />
+      <RefreshFailureBanner resource={summary} style={styles.notice} />
+      {locatedDrivers.length + missions.length > 0 ? (
+        <FleetMap
+          locatedDrivers={locatedDrivers}
+          missions={missions}
+          selectedDriver={selectedDriver}
+          serverNowMs={serverNowMs}
+          onSelectDriver={selectDriver}
+        />
+      ) : (
+        <ScreenContent>
+          {summary.data ? (
+            <EmptyState
+              icon="map-marker-off-outline"
+              title={t('fleet.map.noPositionsTitle')}
+              message={t('fleet.map.noPositionsMessage')}
+            />
+          ) : (
+            <ResourcePlaceholder resource={summary} />
+          )}
+        </ScreenContent>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: 0 },
+});

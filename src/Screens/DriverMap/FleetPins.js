@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../Components/AppText';
+import { Icon } from '../../Components/Icon';
+import { getInitials } from '../../Domain/personName';
+import { lightColors } from '../../Themes/colors';
+import { MAP_SHADOW } from '../../Themes/mapAppearance';
+import { RADII } from '../../Themes/metrics';
+import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
+
+// Like MissionPin, these keep their colours in both themes.
+
+const PinText = props => (
+  <AppText variant="secondaryStrong" allowFontScaling={false} {...props} />
+);
+
+export const DriverPin = ({ displayName, isStale, isSelected }) => {
+  const color = isStale ? 'ink' : 'onPrimary';
+  return (
+    <View style={isSelected && styles.halo}>
+      <View style={[styles.driver, isStale && styles.staleDriver]}>
+        {displayName ? (
+          <PinText color={color}>{getInitials(displayName)}</PinText>
+        ) : (
+          <Icon name="account" size={20} color={color} />
+        )}
+      </View>
+    </View>
+  );
+};
+
+export const ClusterPin = ({ driverCount }) => (
+  <View style={[styles.driver, styles.cluster]}>
+    <Icon name="account-multiple" size={16} color="onPrimary" />
+    <PinText color="onPrimary">{driverCount}</PinText>
+  </View>
+);
+
+/** A mission's status colour alone, where numbered pins would cover the map. */
+export const MissionDot = ({ status }) => (
+  <View
+    style={[
+      styles.dot,
+      { backgroundColor: lightColors[STATUS_APPEARANCE[status].tone] },
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  halo: {
+    padding: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: `${lightColors.tileGradientStart}66`,
+  },
+  driver: {
+    minWidth: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: lightColors.paper,
+    backgroundColor: lightColors.ink,
+    boxShadow: MAP_SHADOW,
+  },
+  staleDriver: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: lightColors.neutral,
+    backgroundColor: lightColors.neutralFill,
+    opacity: 0.8,
+  },
+  cluster: { flexDirection: 'row', gap: 3, paddingHorizontal: 8 },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: lightColors.paper,
+  },
+});
