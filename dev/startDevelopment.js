@@ -1,8 +1,11 @@
+import express from 'express';
 import { EMULATOR_LOG_PATH } from './backend/emulators';
 import { environment } from './backend/localEnvironment';
 import { startBackend } from './backend/startBackend';
+import { addFleetSimulationRoutes } from './preview/fleetSimulationRoutes';
 import { startPreviewServer } from './preview/previewServer';
 import { runCommand } from './runCommand';
+import { startFleetSimulation } from './seed/fleetSimulation';
 import { seedDay } from './seed/seedDay';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
 
@@ -26,10 +29,13 @@ Press Ctrl-C to stop.`);
 }
 
 runCommand(async ({ onExit }) => {
-  onExit(await startPreviewServer({ rebuildsOnLoad: true }));
+  const router = express.Router();
+  onExit(await startPreviewServer({ rebuildsOnLoad: true, router }));
   console.log('Starting the Firebase emulators…');
   onExit(await startBackend());
   console.log('Seeding the day…');
-  await seedDay();
+  const simulation = startFleetSimulation(await seedDay());
+  onExit(simulation.stop);
+  addFleetSimulationRoutes(router, simulation);
   printSummary();
 });

@@ -45,13 +45,16 @@ const BUILD_OPTIONS = {
   },
 };
 
-/** Serves the preview and returns a function that stops it. */
-export async function startPreviewServer({ rebuildsOnLoad = false } = {}) {
+/** Serves the preview, with the routes of `router`, and returns a function that stops it. */
+export async function startPreviewServer({
+  rebuildsOnLoad = false,
+  router = express.Router(),
+} = {}) {
   await assertPortFree(environment.ports.preview);
   const buildContext = await createBuildContext(BUILD_OPTIONS);
   await buildContext.rebuild();
 
-  const app = express();
+  const app = express().use(router);
   if (rebuildsOnLoad) {
     app.get(['/app.js', '/panel.js'], async (_request, _response, next) => {
       await buildContext.rebuild();

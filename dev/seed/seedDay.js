@@ -1,10 +1,12 @@
-import { buildEmployer, buildUser } from './builders';
-import { saveDocument, saveMissions, saveUser } from './consoleWrites';
-import {
-  DELIVERY_CHECK_TEMPLATE,
-  SERVICE_REPORT_TEMPLATE,
-} from './formTemplates';
-import { buildDeliveryRoute, buildServiceRoute } from './sampleRoutes';
+import { setTimeout as delay } from 'node:timers/promises';
+import { connectAdminApp } from '../backend/adminApp';
+import { buildEmployer } from './builders';
+import { saveDocument } from './consoleWrites';
+import { seedUser } from './seedUser';
+import { SIMULATED_DRIVERS } from './simulatedDrivers';
+
+const TRIGGER_POLL_INTERVAL_MS = 500;
+const TRIGGER_TIMEOUT_MS = 180_000;
 
 const TRUCK = { vehicleProfile: 'truck', truckHeightM: 3.8, truckWeightT: 12 };
 
@@ -16,7 +18,8 @@ const EMPLOYERS = [
       {
         id: 'lea.martin',
         displayName: 'Léa Martin',
-        route: { missionCount: 14, elapsedSlotCount: 2 },
+        route: { missionCount: 14, elapsedSlotCount: 4 },
+        statuses: ['completed', 'completed', 'failed', 'completed'],
       },
       {
         id: 'hugo.petit',
@@ -35,6 +38,7 @@ const EMPLOYERS = [
         ...TRUCK,
         route: { missionCount: 6, firstCustomerIndex: 24 },
       },
+      ...SIMULATED_DRIVERS,
     ],
   },
   {
@@ -54,55 +58,41 @@ const EMPLOYERS = [
   },
 ];
 
-async function seedEmployer({ employer: employerFields, users }) {
-  const employer = buildEmployer(employerFields);
-  const employerId = employer.id;
-  const deliveryTemplate = {
-    id: `${employerId}-delivery`,
-    employerId,
-    ...DELIVERY_CHECK_TEMPLATE,
-  };
-  const serviceTemplate = {
-    id: `${employerId}-service`,
-    employerId,
-    ...SERVICE_REPORT_TEMPLATE,
-  };
-  await saveDocument('employers', employer);
-  await saveDocument('formTemplates', deliveryTemplate);
-  await saveDocument('formTemplates', serviceTemplate);
+/** The emulator runs one function at a time, so a sign-in would wait behind the seed's triggers. */
+async function waitForDriverProgress(missions) {
+  const { firestore } = connectAdminApp();
+  const deadlineMs = Date.now() + TRIGGER_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    const { docs } = await firestore.collection('driverProgress').get();
+    const missionIds = new Set(
+      docs.flatMap(snapshot => Object.keys(snapshot.get('missions') ?? {})),
+    );
+    if (missions.every(mission => missionIds.has(mission.id))) {
+      return;
+    }
+    await delay(TRIGGER_POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `updateDriverProgress did not handle every seeded mission: timeoutMs=${TRIGGER_TIMEOUT_MS}`,
+  );
+}
 
-  for (const [index, { route, ...userFields }] of users.entries()) {
-    const email = `${userFields.id}@example.fr`;
-    const driver = buildUser({
-      employer,
-      email,
-      badgeNumber: `TV-0${411 + index}`,
-      ...userFields,
-    });
-    await saveUser(driver);
-    if (route) {
-      await saveMissions(
-        driver.vehicleProfile === 'truck'
-          ? buildServiceRoute({
-              employer,
-              driver,
-              formTemplateId: serviceTemplate.id,
-              ...route,
-            })
-          : buildDeliveryRoute({
-              employer,
-              driver,
-              formTemplateId: deliveryTemplate.id,
-              ...route,
-            }),
+/** Seeds a working day around the current time. Returns `{ user, missions }` for each user. */
+export async function seedDay() {
+  const seededUsers = [];
+  for (const { employer: employerFields, users } of EMPLOYERS) {
+    const employer = buildEmployer(employerFields);
+    await saveDocument('employers', employer);
+    for (const [index, user] of users.entries()) {
+      seededUsers.push(
+        await seedUser(employer, {
+          email: `${user.id}@example.fr`,
+          badgeNumber: `TV-0${411 + index}`,
+          ...user,
+        }),
       );
     }
   }
-}
-
-/** Seeds a working day around the current time. */
-export async function seedDay() {
-  for (const employer of EMPLOYERS) {
-    await seedEmployer(employer);
-  }
+  await waitForDriverProgress(seededUsers.flatMap(user => user.missions));
+  return seededUsers;
 }
