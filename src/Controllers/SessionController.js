@@ -42,14 +42,14 @@ export function createSessionController({ services, store, i18n }) {
     await scope?.close();
   }
 
-  /** Opens the stored session, if any, from SQLite alone. It does not wait for Firebase Auth. */
-  async function start() {
+  /** Closing the current scope stops every writer, so a wipe comes after it. */
+  async function openSession({ isSignOut }) {
     await stop();
     store.dispatch(sessionReset());
     scope = createSessionScope({ services, store, i18n });
     controllers = createControllers(scope);
     try {
-      if (await isWipePending(services)) {
+      if (isSignOut || (await isWipePending(services))) {
         await wipeLocalData(services);
       }
       await migrateDatabase(scope.services.database);
@@ -62,6 +62,11 @@ export function createSessionController({ services, store, i18n }) {
     } catch (error) {
       scope.dispatch(startFailed(getErrorCode(error)));
     }
+  }
+
+  /** Opens the stored session, if any, from SQLite alone. It does not wait for Firebase Auth. */
+  function start() {
+    return openSession({ isSignOut: false });
   }
 
   /** `onProgress` gets `{ downloadedCount, totalCount }`; `totalCount` is null until it is known. */
@@ -105,14 +110,14 @@ export function createSessionController({ services, store, i18n }) {
     return attemptTask(controllers.sync.retryNow, PENDING_ITEMS_TIMEOUT_MS);
   }
 
-  /** `start` closes the scope, which stops every writer, and then performs the pending wipe. */
   async function signOut() {
-    await markWipePending(services);
+    // A phone that is too full to store the marker must still be wiped.
+    await scope.runInBackground(() => markWipePending(services));
     await attemptTask(
       controllers.tracking.stopForSignOut,
       TRACKING_REPORT_TIMEOUT_MS,
     );
-    await start();
+    await openSession({ isSignOut: true });
   }
 
   return {

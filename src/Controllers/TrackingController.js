@@ -1,3 +1,4 @@
+import { isClosedStatus } from '../Domain/missionStatus';
 import { isShiftExpired } from '../Domain/trackingPolicy';
 import { getWorkDate } from '../Domain/workDay';
 import { selectMission } from '../Redux/missionsSlice';
@@ -87,20 +88,25 @@ export function createTrackingController(scope, { sync }) {
   }
 
   // No permission is requested here: a system prompt must not cover a camera or the signature pad.
-  async function handleMissionAction({ missionId }) {
+  async function handleMissionAction({ collection, missionId }) {
     const status = tracker.updateStatus();
-    if (status === 'disabled' || status === 'idle') {
+    const mission = selectMission(scope.getState(), missionId);
+    // A photo or a voice note can be added to a closed mission from home.
+    const isLateAddition =
+      collection === 'attachments' && isClosedStatus(mission.status);
+    if (status === 'disabled' || status === 'idle' || isLateAddition) {
       return;
     }
     const { hasAcceptedNotice, shift } = trackingSettings.getValues();
-    const { date: workDate } = selectMission(scope.getState(), missionId);
 
     if (!hasAcceptedNotice) {
       promptOncePerMission('notice', missionId);
     } else if (status === 'paused') {
       promptOncePerMission('resume', missionId);
-    } else if (!shift || workDate >= shift.workDate) {
-      await saveSettings({ shift: { workDate, phase: 'working' } });
+    } else if (!shift || mission.date >= shift.workDate) {
+      await saveSettings({
+        shift: { workDate: mission.date, phase: 'working' },
+      });
     }
   }
 

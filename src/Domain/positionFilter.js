@@ -52,8 +52,7 @@ export function createPositionFilter() {
 
   /** Returns true when `fix` becomes the current one. */
   function acceptFix(fix) {
-    // iOS marks an invalid fix with a negative accuracy.
-    if (!(fix.accuracyM >= 0 && fix.accuracyM <= MAX_ACCURACY_M)) {
+    if (fix.accuracyM > MAX_ACCURACY_M) {
       return false;
     }
     const currentFix = getCurrentFix(fix.at);

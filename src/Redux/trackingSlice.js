@@ -8,7 +8,7 @@ export const trackingSlice = createSlice({
     status: 'idle',
     /** 'notice' or 'resume' while the driver has that question to answer. */
     prompt: null,
-    /** `{ recordId, missionId }` of the driver's latest action on a mission. */
+    /** `{ collection, missionId }`: a new object for each action of the driver on a mission. */
     lastMissionAction: null,
   },
   reducers: {
@@ -21,10 +21,10 @@ export const trackingSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(recordQueued, (state, { payload: { record } }) => {
+    builder.addCase(recordQueued, (state, { payload }) => {
       state.lastMissionAction = {
-        recordId: record.id,
-        missionId: record.missionId,
+        collection: payload.collection,
+        missionId: payload.record.missionId,
       };
     });
   },

@@ -13,8 +13,7 @@ export function startPositionWatch(
   { onPositionDue, onAvailabilityChange },
 ) {
   const positionFilter = createPositionFilter();
-  const startedAtMs = clock.now();
-  let hasReceivedFix = false;
+  let hasFailedSinceFix = false;
   let isAvailable = true;
   let recordedFix = null;
   let timerId = null;
@@ -29,7 +28,9 @@ export function startPositionWatch(
   // A receiver can go silent while the phone is parked.
   function repeatCurrentFix() {
     const currentFix = positionFilter.getCurrentFix(clock.now());
-    if (currentFix) {
+    if (hasFailedSinceFix) {
+      setAvailability(false);
+    } else if (currentFix) {
       recordFix({ ...currentFix, at: clock.now() });
     }
   }
@@ -42,23 +43,28 @@ export function startPositionWatch(
     }
   }
 
-  function handleFix({ lat, lon, accuracyM, at }) {
-    // The first fix can come from the system's cache, and show where the driver was before work.
-    const isCached = !hasReceivedFix && at < startedAtMs;
-    hasReceivedFix = true;
+  function handleFix({ lat, lon, accuracyM }) {
+    hasFailedSinceFix = false;
     setAvailability(true);
 
     // Changes of tracking state carry the phone's time, and must stay in order with the fixes.
     const fix = { lat, lon, accuracyM, at: clock.now() };
-    const isAccepted = !isCached && positionFilter.acceptFix(fix);
-    if (isAccepted && isRecordingDue(recordedFix, fix)) {
+    if (positionFilter.acceptFix(fix) && isRecordingDue(recordedFix, fix)) {
       recordFix(fix);
+    }
+  }
+
+  // A short loss of signal is not reported: with a recent fix, it counts at the next recording time.
+  function handleError() {
+    hasFailedSinceFix = true;
+    if (!positionFilter.getCurrentFix(clock.now())) {
+      setAvailability(false);
     }
   }
 
   const stopReceiver = location.watchPosition({
     onFix: handleFix,
-    onError: () => setAvailability(false),
+    onError: handleError,
   });
 
   return {

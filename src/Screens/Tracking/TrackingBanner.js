@@ -4,13 +4,24 @@ import { useTrackingStatus } from '../../Hooks/useTracking';
 import { TRACKING_APPEARANCE } from './trackingAppearance';
 import { useTrackingAction } from './useTrackingAction';
 
-const OFF_BANNER = { tone: 'warning', titleKey: 'tracking.offBanner' };
-
 const BANNERS_BY_STATUS = {
-  denied: OFF_BANNER,
-  unavailable: OFF_BANNER,
-  paused: { tone: 'accent', titleKey: 'tracking.title.paused' },
-  resumable: { tone: 'accent', titleKey: 'tracking.title.notShared' },
+  denied: { tone: 'warning', titleKey: 'tracking.offBanner', hasAction: true },
+  // The app's own settings page does not hold the phone's location switch.
+  unavailable: {
+    tone: 'warning',
+    titleKey: 'tracking.offBanner',
+    hasAction: false,
+  },
+  paused: {
+    tone: 'accent',
+    titleKey: 'tracking.title.paused',
+    hasAction: true,
+  },
+  resumable: {
+    tone: 'accent',
+    titleKey: 'tracking.title.notShared',
+    hasAction: true,
+  },
 };
 
 /** Says why a driver at work is not tracked, and offers the way back. */
@@ -29,7 +40,9 @@ export const TrackingBanner = ({ style }) => {
       icon={TRACKING_APPEARANCE[status].icon}
       title={t(banner.titleKey)}
       message={t(`tracking.detail.${status}`)}
-      action={{ label: action.title, onPress: action.onPress }}
+      action={
+        banner.hasAction && { label: action.title, onPress: action.onPress }
+      }
       style={style}
     />
   );

@@ -15,10 +15,10 @@ export const useTrackingAction = () => {
     titleKey: 'tracking.resume',
     perform: tracking.startTracking,
   };
-  const openSettings = {
-    icon: 'cog-outline',
-    titleKey: 'common.openSettings',
-    perform: permissions.openSettings,
+  const pause = {
+    icon: 'pause',
+    titleKey: 'tracking.pause',
+    perform: tracking.pauseTracking,
   };
   const actionsByStatus = {
     notStarted: {
@@ -26,15 +26,15 @@ export const useTrackingAction = () => {
       titleKey: 'tracking.startDay',
       perform: tracking.startDay,
     },
-    active: {
-      icon: 'pause',
-      titleKey: 'tracking.pause',
-      perform: tracking.pauseTracking,
-    },
+    active: pause,
+    unavailable: pause,
     paused: resume,
     resumable: resume,
-    denied: openSettings,
-    unavailable: openSettings,
+    denied: {
+      icon: 'cog-outline',
+      titleKey: 'common.openSettings',
+      perform: permissions.openSettings,
+    },
   };
   const action = actionsByStatus[status];
   const { run } = useAsyncAction(() => action.perform());
