@@ -9,6 +9,12 @@ export function getCounter({ page }, counter) {
   return page.getByTestId(`counter-${counter}`);
 }
 
+export function refreshFleet(phone) {
+  return phone.pressButton(
+    new RegExp(phone.t('fleet.refreshLabel', { age: '' })),
+  );
+}
+
 export function openDriverMissions(phone, { displayName }) {
   return getDriverRows(phone).filter({ hasText: displayName }).first().click();
 }
