@@ -7,6 +7,7 @@ import privacy from './privacy.json';
 import proofs from './proofs.json';
 import navigation from './navigation.json';
 import fleet from './fleet.json';
+import trackingLink from './trackingLink.json';
 
 export default merge(
   {},
@@ -16,7 +17,7 @@ export default merge(
   accounts,
   privacy,
   proofs,
-
   navigation,
   fleet,
+  trackingLink,
 );
