@@ -42,7 +42,13 @@ export async function runCreateUser({ employer: employerId, ...options }) {
 }
 
 export async function runImportUsers(filePath, options) {
-  const rows = await readUserFile(filePath, options.employer);
+  const { rows, ignoredHeadings } = await readUserFile(
+    filePath,
+    options.employer,
+  );
+  if (ignoredHeadings.length > 0) {
+    console.error(`Columns not imported: ${ignoredHeadings.join(', ')}`);
+  }
   const users = rows.map(row => row.user);
   if (options.dryRun) {
     printRows(users, options);

@@ -31,14 +31,17 @@ function parseLine(line) {
 }
 
 /**
- * Returns the non-blank rows `{ rowNumber, cells }` from the first one that satisfies `isHeader`,
- * or none when no row does. Row numbers are those that a spreadsheet shows.
+ * Returns the non-blank rows `{ rowNumber, cells }` from the header on, numbered as in a spreadsheet.
+ * The header is the row in which most cells satisfy `isKnownHeading`; without one, returns no row.
  */
-export async function readCsvTable(filePath, isHeader) {
+export async function readCsvTable(filePath, isKnownHeading) {
   const lines = await readLines(filePath);
   const firstRows = lines.slice(0, MAX_HEADER_ROW_NUMBER).map(parseLine);
-  const headerIndex = firstRows.findIndex(({ cells }) => isHeader(cells));
-  if (headerIndex === -1) {
+  const headingCounts = firstRows.map(
+    ({ cells }) => cells.filter(isKnownHeading).length,
+  );
+  const headerIndex = headingCounts.indexOf(Math.max(...headingCounts));
+  if (headingCounts[headerIndex] === 0) {
     return [];
   }
 

@@ -1,56 +1,13 @@
-import deburr from 'lodash/deburr';
 import groupBy from 'lodash/groupBy';
 import zipObject from 'lodash/zipObject';
 import { readCsvTable } from './csvTable';
 import { assertNoIssues } from './importIssues';
-import { normalizeField, parseUserInput, USER_FIELD_NAMES } from './userInput';
+import { findFieldName, parseHeader } from './userColumns';
+import { normalizeField, parseUserInput } from './userInput';
 
 const MAX_ROW_COUNT = 10_000;
-const REQUIRED_FIELD_NAMES = ['email', 'displayName'];
 
-/** Ignores case, accents and punctuation, so that "E-mail" and "Display name" are recognised. */
-function findFieldName(heading) {
-  const key = deburr(heading)
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
-  return USER_FIELD_NAMES.find(fieldName => fieldName.toLowerCase() === key);
-}
-
-function isHeader(cells) {
-  const fieldNames = cells.map(findFieldName);
-  return REQUIRED_FIELD_NAMES.some(fieldName => fieldNames.includes(fieldName));
-}
-
-// An unknown column is refused, because ignoring a misspelt one would drop its values.
-function listHeaderIssues({ rowNumber, cells }, fieldNames) {
-  const headingIssues = cells.flatMap((value, index) => {
-    const issue = { rowNumber, fieldName: index + 1, value };
-    if (fieldNames[index]) {
-      return fieldNames.indexOf(fieldNames[index]) < index
-        ? [{ ...issue, message: 'duplicate column' }]
-        : [];
-    }
-    return normalizeField(value)
-      ? [
-          {
-            ...issue,
-            message: `unknown column; delete it or use one of ${USER_FIELD_NAMES.join(', ')}`,
-          },
-        ]
-      : [];
-  });
-  const missingIssues = REQUIRED_FIELD_NAMES.filter(
-    fieldName => !fieldNames.includes(fieldName),
-  ).map(fieldName => ({
-    rowNumber,
-    fieldName,
-    value: '',
-    message: 'this column is required',
-  }));
-  return [...headingIssues, ...missingIssues];
-}
-
-function parseRow({ rowNumber, cells }, fieldNames, employerId) {
+function parseRow({ rowNumber, cells }, { fieldNames, headings }, employerId) {
   const values = cells.map(normalizeField);
   const fields = zipObject(fieldNames, values);
   fields.employerId ??= employerId;
@@ -64,7 +21,7 @@ function parseRow({ rowNumber, cells }, fieldNames, employerId) {
     });
   }
   values.forEach((value, index) => {
-    if (value && !fieldNames[index]) {
+    if (value && !headings[index]) {
       issues.push({
         fieldName: index + 1,
         value,
@@ -96,9 +53,12 @@ function listDuplicateIssues(rows, fieldName) {
   );
 }
 
-/** Returns `{ rowNumber, user }` for each row, or throws one error with every issue of the file. */
+/**
+ * Returns `{ rows, ignoredHeadings }`, each row being `{ rowNumber, user }`, or throws one error
+ * with every issue of the file.
+ */
 export async function readUserFile(filePath, employerId) {
-  const [header, ...dataRows] = await readCsvTable(filePath, isHeader);
+  const [header, ...dataRows] = await readCsvTable(filePath, findFieldName);
   if (!header) {
     throw new Error(
       `No header row with the columns email and displayName in ${filePath}; expected CSV separated by semicolons, commas or tabs`,
@@ -112,14 +72,18 @@ export async function readUserFile(filePath, employerId) {
       `Too many rows; split the file: rowCount=${dataRows.length}, maxRowCount=${MAX_ROW_COUNT}`,
     );
   }
-  const fieldNames = header.cells.map(findFieldName);
-  assertNoIssues(listHeaderIssues(header, fieldNames));
+  const columns = parseHeader(header);
 
-  const rows = dataRows.map(row => parseRow(row, fieldNames, employerId));
+  const rows = dataRows.map(row => parseRow(row, columns, employerId));
   assertNoIssues([
     ...rows.flatMap(row => row.issues),
     ...listDuplicateIssues(rows, 'email'),
     ...listDuplicateIssues(rows, 'id'),
   ]);
-  return rows.map(({ rowNumber, user }) => ({ rowNumber, user }));
+  return {
+    rows: rows.map(({ rowNumber, user }) => ({ rowNumber, user })),
+    ignoredHeadings: columns.headings.filter(
+      (heading, index) => heading && !columns.fieldNames[index],
+    ),
+  };
 }

@@ -19,11 +19,15 @@ const DATE_FORMATS = [
   'DD.MM.YYYY',
 ].flatMap(format => [format, `${format} [00:00]`, `${format} [00:00:00]`]);
 
+// Control characters, lost bytes, and the accents of a Mac Roman file ("LŽa", "JŽr™me").
+const CORRUPT_TEXT_PATTERN =
+  /[\p{Cc}\uFFFDƒ•™‰]|\p{Ll}Ž|\p{L}[Ž”]\p{Ll}|\p{Ll}‘l/u;
+
 const textSchema = z
   .string()
   .max(MAX_TEXT_LENGTH, `expected at most ${MAX_TEXT_LENGTH} characters`)
-  .regex(
-    /^[^\p{Cc}\uFFFD]*$/u,
+  .refine(
+    text => !CORRUPT_TEXT_PATTERN.test(text),
     'has unreadable characters; save the file as CSV UTF-8',
   );
 
