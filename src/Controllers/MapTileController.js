@@ -9,7 +9,11 @@ import {
   listMapTiles,
 } from '../Database/mapTilesTable';
 import { getErrorCode } from '../Domain/errors';
-import { getTileKey, listCoveringTiles } from '../Domain/mapTiles';
+import {
+  getTileKey,
+  listChildTiles,
+  listCoveringTiles,
+} from '../Domain/mapTiles';
 
 export const MAX_TILE_CACHE_BYTES = 60_000_000;
 const MAX_TILE_AGE_MS = 30 * 24 * 3_600_000;
@@ -98,20 +102,27 @@ export function createMapTileController(scope) {
   }
 
   /**
-   * Returns the `{ tile, uri }` images that draw `tiles`, from bottom to top. Under a tile that is
-   * not cached goes the closest cached tile of a lower zoom.
+   * Returns the `{ tile, uri }` images that draw `tiles`, from bottom to top. A tile that is not
+   * cached has the closest coarser one under it and, offline, the finer ones in its place.
    */
   function listTileImages(tiles, { isOnline }) {
-    const cachedImages = tiles
-      .map(tile => listCoveringTiles(tile).find(isCached))
-      .filter(Boolean)
-      .map(tile => ({
+    const missingTiles = reject(tiles, isCached);
+    const coveringTiles = tiles.map(tile =>
+      listCoveringTiles(tile).find(isCached),
+    );
+    const finerTiles = isOnline
+      ? []
+      : missingTiles.flatMap(listChildTiles).filter(isCached);
+    const cachedImages = [...coveringTiles.filter(Boolean), ...finerTiles].map(
+      tile => ({
         tile,
         uri: files.getUri(getTilePath(getTileKey(tile))),
-      }));
-    const remoteImages = tiles
-      .filter(tile => isOnline && !isCached(tile))
-      .map(tile => ({ tile, uri: tileAPI.getTileUrl(tile) }));
+      }),
+    );
+    const remoteImages = (isOnline ? missingTiles : []).map(tile => ({
+      tile,
+      uri: tileAPI.getTileUrl(tile),
+    }));
     return sortBy(uniqBy([...cachedImages, ...remoteImages], 'uri'), 'tile.z');
   }
 

@@ -3,15 +3,16 @@ import {
   MAX_LATITUDE,
   worldToLngLat,
 } from '@math.gl/web-mercator';
-import { getBounds } from 'geolib';
 import clamp from 'lodash/clamp';
+import max from 'lodash/max';
+import min from 'lodash/min';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from './limits';
 
 // A pixel is `{ x, y }` in points from the world's north-west corner, at a given zoom.
 // A view is `{ center, zoom }`, where `center` is the position in the middle of the map.
 
 export const TILE_SIZE = 256;
-export const MAX_MAP_ZOOM = MAX_TILE_ZOOM + 1;
+const MAX_MAP_ZOOM = MAX_TILE_ZOOM + 1;
 
 // @math.gl's world is a square of this size, with y pointing north.
 const LIBRARY_WORLD_SIZE = 512;
@@ -20,7 +21,7 @@ const FIT_MARGIN = 40;
 
 const getScale = zoom => (TILE_SIZE * 2 ** zoom) / LIBRARY_WORLD_SIZE;
 
-export function clampZoom(zoom) {
+function clampZoom(zoom) {
   return clamp(zoom, MIN_TILE_ZOOM, MAX_MAP_ZOOM);
 }
 
@@ -73,9 +74,10 @@ export function getPaddingOffset({ top, right, bottom, left }) {
 }
 
 function fitPoints(points, { width, height }) {
-  const { minLat, maxLat, minLng, maxLng } = getBounds(points);
-  const start = projectPosition({ lat: maxLat, lon: minLng }, 0);
-  const end = projectPosition({ lat: minLat, lon: maxLng }, 0);
+  const lats = points.map(point => point.lat);
+  const lons = points.map(point => point.lon);
+  const start = projectPosition({ lat: max(lats), lon: min(lons) }, 0);
+  const end = projectPosition({ lat: min(lats), lon: max(lons) }, 0);
   const scale = Math.min(
     Math.max(width - 2 * FIT_MARGIN, FIT_MARGIN) / (end.x - start.x),
     Math.max(height - 2 * FIT_MARGIN, FIT_MARGIN) / (end.y - start.y),

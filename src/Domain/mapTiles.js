@@ -30,6 +30,12 @@ export function listCoveringTiles({ z, x, y }) {
   }));
 }
 
+export function listChildTiles({ z, x, y }) {
+  return [2 * x, 2 * x + 1].flatMap(childX =>
+    [2 * y, 2 * y + 1].map(childY => ({ z: z + 1, x: childX, y: childY })),
+  );
+}
+
 /** Returns the tiles of zoom `z` under `area`, a rectangle of pixels at `area.zoom`. */
 export function listTilesInArea({ left, top, width, height, zoom }, z) {
   const tileSize = TILE_SIZE * 2 ** (zoom - z);

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
+import range from 'lodash/range';
 import { projectPosition, TILE_SIZE } from './mapProjection';
 import { getTileKey, listTilesAlong } from './mapTiles';
 
@@ -10,6 +11,7 @@ const MAX_TOLERANCE_M = 90;
 // exceeds MAX_TOLERANCE_M up to the latitude of Dunkirk.
 const INDEX_ZOOM = 16;
 const INDEX_MARGIN = 64;
+const INDEX_BATCH_SIZE = 24;
 const EQUATOR_PIXEL_SIZE_M = 40_075_017 / (TILE_SIZE * 2 ** INDEX_ZOOM);
 
 // Where a route passes a spot twice, these penalties select the pass that the vehicle is on.
@@ -22,21 +24,22 @@ const segmentIndexesByTrack = new WeakMap();
 
 function buildSegmentIndex({ points, offsetsM }) {
   const pixels = points.map(point => projectPosition(point, INDEX_ZOOM));
+  const segments = range(points.length - 1).map(index => ({
+    start: pixels[index],
+    end: pixels[index + 1],
+    startM: offsetsM[index],
+    endM: offsetsM[index + 1],
+  }));
   const segmentsByTileKey = {};
-  for (let index = 0; index < points.length - 1; index += 1) {
-    const segment = {
-      start: pixels[index],
-      end: pixels[index + 1],
-      startM: offsetsM[index],
-      endM: offsetsM[index + 1],
-    };
-    const tiles = listTilesAlong(points.slice(index, index + 2), {
+  for (const startIndex of range(0, segments.length, INDEX_BATCH_SIZE)) {
+    const endIndex = startIndex + INDEX_BATCH_SIZE;
+    const tiles = listTilesAlong(points.slice(startIndex, endIndex + 1), {
       z: INDEX_ZOOM,
       margin: INDEX_MARGIN,
     });
     for (const tileKey of tiles.map(getTileKey)) {
       segmentsByTileKey[tileKey] ??= [];
-      segmentsByTileKey[tileKey].push(segment);
+      segmentsByTileKey[tileKey].push(...segments.slice(startIndex, endIndex));
     }
   }
   return segmentsByTileKey;

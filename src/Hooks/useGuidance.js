@@ -27,8 +27,8 @@ function getLocationProblem({ isSignalLost }, isLocationGranted) {
 }
 
 /**
- * Guides to `mission` while mounted. Returns the session's state, its `phase`, and `problemCode`,
- * the reason why no new route can be had, or null.
+ * Guides to `mission` while mounted. Returns the session's state, its `phase`, `isOnRoute` as of the
+ * last fix, and `problemCode`: the reason why no new route can be had, or null.
  */
 export const useGuidance = ({ id: missionId, lat, lon }) => {
   const { navigation } = useControllers();
@@ -60,6 +60,11 @@ export const useGuidance = ({ id: missionId, lat, lon }) => {
   return {
     ...state,
     phase: getPhase(state, locationProblem),
+    isOnRoute: Boolean(
+      isLocationGranted &&
+      state.progress?.position &&
+      !state.progress.isOffRoute,
+    ),
     problemCode: locationProblem ?? (isOnline ? state.errorCode : 'offline'),
     requestRoute: session.requestRoute,
     setMuted: session.setMuted,

@@ -1,5 +1,5 @@
-export const ROUTE_WIDTH = 7;
-export const ROUTE_CASING_WIDTH = 11;
+export const ROUTE_WIDTH = 8;
+export const ROUTE_CASING_WIDTH = 13;
 export const MAP_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.28)';
 export const VEHICLE_HALO_COLOR = 'rgba(20, 120, 212, 0.24)';
 

@@ -1,6 +1,6 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../Components/AppText';
 import { Gradient } from '../../Components/Gradient';
@@ -8,11 +8,12 @@ import { Icon } from '../../Components/Icon';
 import { doesRouteEndShort } from '../../Domain/guidancePrompts';
 import { RADII, SCREEN_MARGIN } from '../../Themes/metrics';
 import { getManeuverAppearance } from './maneuverAppearance';
+import { useIsCompactScreen } from './useIsCompactScreen';
 import { useRouteFormatters } from './useRouteFormatters';
 
 // A manoeuvre this close to the previous one leaves no time to read it, so it is shown early.
 const CLOSE_MANEUVER_DISTANCE_M = 100;
-const MIN_REGULAR_SCREEN_HEIGHT = 700;
+const MAX_LARGE_INSTRUCTION_LENGTH = 44;
 const MAX_FONT_SCALE = 1.3;
 
 // A phase without an icon shows a spinner.
@@ -22,7 +23,7 @@ const PHASE_ICONS = {
   offRoute: 'map-marker-path',
 };
 
-const useHeaderContent = ({ phase, track, progress }, mission) => {
+const useHeaderContent = ({ phase, isOnRoute, track, progress }, mission) => {
   const { t } = useTranslation();
   const { formatDistance } = useRouteFormatters();
 
@@ -37,7 +38,7 @@ const useHeaderContent = ({ phase, track, progress }, mission) => {
       message: mission.address,
     };
   }
-  if (phase !== 'guiding') {
+  if (!isOnRoute) {
     return {
       icon: PHASE_ICONS[phase],
       title: t(`guidance.${phase}.title`),
@@ -47,16 +48,36 @@ const useHeaderContent = ({ phase, track, progress }, mission) => {
 
   const maneuver = track.maneuvers[progress.maneuverIndex];
   const nextManeuver = track.maneuvers[progress.maneuverIndex + 1];
-  const isNextClose =
-    nextManeuver && maneuver.distanceM <= CLOSE_MANEUVER_DISTANCE_M;
+  // A roundabout's instruction already names its exit.
+  const showsNext =
+    nextManeuver &&
+    maneuver.type !== 'roundabout' &&
+    maneuver.distanceM <= CLOSE_MANEUVER_DISTANCE_M;
   const { icon, title } = getManeuverAppearance(maneuver, t);
   return {
     icon,
-    title: formatDistance(progress.maneuverDistanceM),
+    // In a tunnel the distance is unknown, and the manoeuvre still holds.
+    title:
+      phase === 'signalLost'
+        ? t('guidance.signalLost.title')
+        : formatDistance(progress.maneuverDistanceM),
     message: title,
-    next: isNextClose ? getManeuverAppearance(nextManeuver, t) : null,
+    next: showsNext ? getManeuverAppearance(nextManeuver, t) : null,
   };
 };
+
+function getTextVariants({ phase, message, isCompact }) {
+  if (phase !== 'guiding') {
+    return ['title', 'notice'];
+  }
+  if (isCompact) {
+    return ['display', 'label'];
+  }
+  return [
+    'hero',
+    message.length > MAX_LARGE_INSTRUCTION_LENGTH ? 'emphasis' : 'title',
+  ];
+}
 
 /** The next manoeuvre, or the reason why there is none. */
 export const GuidanceHeader = ({ guidance, mission }) => {
@@ -64,14 +85,14 @@ export const GuidanceHeader = ({ guidance, mission }) => {
   const { colors } = useTheme().theme;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const isCompact = useIsCompactScreen();
   const { icon, title, message, next } = useHeaderContent(guidance, mission);
 
-  const maneuverVariants = isCompact
-    ? ['display', 'emphasis']
-    : ['hero', 'title'];
-  const [titleVariant, messageVariant] =
-    guidance.phase === 'guiding' ? maneuverVariants : ['title', 'notice'];
+  const [titleVariant, messageVariant] = getTextVariants({
+    phase: guidance.phase,
+    message,
+    isCompact,
+  });
   const iconSize = isCompact ? 48 : 64;
 
   return (

@@ -33,11 +33,8 @@ function getFollowingCamera(
   };
 }
 
-function getOverviewCamera({ track, progress, position, mission }) {
-  const routePoints = track
-    ? listTrackPoints(track, progress.offsetM, track.lengthM)
-    : [];
-  return { points: [...routePoints, mission, position ?? mission] };
+function getOverviewCamera({ track, position, mission }) {
+  return { points: [...(track?.points ?? []), mission, position ?? mission] };
 }
 
 /** Follows the vehicle until the driver moves the map or asks for the overview. */
@@ -46,10 +43,8 @@ export const GuidanceMap = ({ guidance, mission, coveredHeight }) => {
   /** Null while the map follows the vehicle. */
   const [fixedCamera, setFixedCamera] = useState(null);
 
-  const { track, progress, isMuted, setMuted } = guidance;
+  const { track, progress, isOnRoute, isMuted, setMuted } = guidance;
   const position = progress?.position ?? guidance.fix;
-  const isOnRoute = Boolean(progress?.position) && !progress.isOffRoute;
-  const isCloseUp = isOnRoute && !fixedCamera;
 
   const markers = useGuidanceMarkers({
     mission,
@@ -57,19 +52,23 @@ export const GuidanceMap = ({ guidance, mission, coveredHeight }) => {
     position,
     transitionMs: FIX_INTERVAL_MS,
   });
-  const automaticCamera = useMemo(
+  const camera = useMemo(
     () =>
-      isOnRoute
+      fixedCamera ??
+      (isOnRoute
         ? getFollowingCamera(track, progress)
-        : getOverviewCamera({ track, progress, position, mission }),
-    [isOnRoute, track, progress, position, mission],
+        : getOverviewCamera({ track, position, mission })),
+    [fixedCamera, isOnRoute, track, progress, position, mission],
   );
-  const routePoints = useMemo(() => {
-    const lengthM = isCloseUp ? DRAWN_ROUTE_LENGTH_M : Infinity;
-    return track
-      ? listTrackPoints(track, progress.offsetM, progress.offsetM + lengthM)
-      : [];
-  }, [isCloseUp, track, progress]);
+  // Following redraws the line at each fix, so it draws only the part ahead that can be visible.
+  const routePoints =
+    isOnRoute && !fixedCamera
+      ? listTrackPoints(
+          track,
+          progress.offsetM,
+          progress.offsetM + DRAWN_ROUTE_LENGTH_M,
+        )
+      : track?.points;
 
   const muteButton = {
     icon: isMuted ? 'volume-off' : 'volume-high',
@@ -86,18 +85,18 @@ export const GuidanceMap = ({ guidance, mission, coveredHeight }) => {
     icon: 'map-marker-path',
     label: t('guidance.overview'),
     onPress: () =>
-      setFixedCamera(getOverviewCamera({ track, progress, position, mission })),
+      setFixedCamera(getOverviewCamera({ track, position, mission })),
   };
 
   return (
     <AppMap
-      camera={fixedCamera ?? automaticCamera}
+      camera={camera}
       markers={markers}
       routePoints={routePoints}
       padding={{ top: OVERLAP + coveredHeight, bottom: OVERLAP }}
       hasZoomButtons={Boolean(fixedCamera)}
       style={styles.map}
-      onUserMove={() => setFixedCamera(fixedCamera ?? automaticCamera)}
+      onUserMove={() => setFixedCamera(camera)}
     >
       <MapButtons buttons={[muteButton]} />
       <MapButtons buttons={[fixedCamera ? followButton : overviewButton]} />

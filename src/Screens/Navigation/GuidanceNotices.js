@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../Components/Banner';
 import { useServices } from '../../Hooks/useRuntime';
+import { MAP_SHADOW } from '../../Themes/mapAppearance';
 import { useOpenCoordinates } from './useOpenCoordinates';
 import { useRouteWarnings } from './useRouteWarnings';
 
@@ -49,13 +50,15 @@ const useNotices = (guidance, mission) => {
   return [...notices, ...routeWarnings];
 };
 
-/** Banners over the top of the map. A dismissed one returns once, near the destination. */
+/** Banners over the top of the map. A dismissed one returns once, before the last street. */
 export const GuidanceNotices = ({ guidance, mission, onHeightChange }) => {
   const notices = useNotices(guidance, mission);
   const [dismissedKeys, setDismissedKeys] = useState([]);
 
-  const getKey = ({ message }) =>
-    `${message}|${guidance.progress?.isNearDestination}`;
+  const { track, progress } = guidance;
+  const isLastTurnNext =
+    track && progress.maneuverIndex >= track.maneuvers.length - 2;
+  const getKey = ({ message }) => `${message}|${isLastTurnNext}`;
 
   return (
     <ScrollView
@@ -80,5 +83,5 @@ export const GuidanceNotices = ({ guidance, mission, onHeightChange }) => {
 
 const styles = StyleSheet.create({
   list: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '100%' },
-  banner: { marginHorizontal: 12, marginTop: 8 },
+  banner: { marginHorizontal: 12, marginVertical: 8, boxShadow: MAP_SHADOW },
 });

@@ -7,6 +7,7 @@ import { MissionSummaryCard } from '../../Components/Mission/MissionSummaryCard'
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
 import { useServices } from '../../Hooks/useRuntime';
+import { useIsCompactScreen } from './useIsCompactScreen';
 import { useOpenCoordinates } from './useOpenCoordinates';
 
 // The problems with their own title and message. Any other is an error code.
@@ -31,48 +32,71 @@ function describeProblem(problemCode, t) {
       };
 }
 
+/** Returns the Button props of what can solve the problem, or null when only waiting can. */
+const useRecoveryButton = ({
+  problemCode,
+  fix,
+  isRequesting,
+  requestRoute,
+}) => {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+
+  if (problemCode === 'locationDenied') {
+    return {
+      icon: 'cog-outline',
+      title: t('common.openSettings'),
+      onPress: () => permissions.openSettings(),
+    };
+  }
+  return (
+    fix && {
+      icon: 'refresh',
+      title: t(isRequesting ? 'guidance.calculating.title' : 'common.tryAgain'),
+      isLoading: isRequesting,
+      onPress: requestRoute,
+    }
+  );
+};
+
 /** Replaces the map when there is no route: the reason, the address and a way to another app. */
 export const NoRouteView = ({ guidance, mission }) => {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const isCompact = useIsCompactScreen();
+  const recoveryButton = useRecoveryButton(guidance);
   const { openCoordinates, truckWarning } = useOpenCoordinates(mission);
-  const isLocationDenied = guidance.problemCode === 'locationDenied';
+
+  const problem = describeProblem(guidance.problemCode, t);
 
   return (
     <Screen>
       <ScreenHeader title={t('guidance.title')} />
       <ScreenContent>
+        {isCompact && (
+          <Banner
+            {...problem}
+            action={
+              recoveryButton && {
+                label: recoveryButton.title,
+                onPress: recoveryButton.onPress,
+              }
+            }
+          />
+        )}
         <MissionSummaryCard mission={mission} />
-        <EmptyState
-          tone="warning"
-          {...describeProblem(guidance.problemCode, t)}
-        />
+        {!isCompact && <EmptyState {...problem} />}
       </ScreenContent>
       <ActionBar>
         {truckWarning && (
           <Banner tone="warning" icon="truck-alert" message={truckWarning} />
         )}
         <Button
-          variant={isLocationDenied ? 'secondary' : 'primary'}
           icon="open-in-new"
           title={t('guidance.openCoordinates')}
           onPress={openCoordinates}
         />
-        {isLocationDenied ? (
-          <Button
-            icon="cog-outline"
-            title={t('common.openSettings')}
-            onPress={() => permissions.openSettings()}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="refresh"
-            title={t('common.tryAgain')}
-            disabled={!guidance.fix}
-            isLoading={guidance.isRequesting}
-            onPress={guidance.requestRoute}
-          />
+        {recoveryButton && !isCompact && (
+          <Button variant="secondary" {...recoveryButton} />
         )}
       </ActionBar>
     </Screen>

@@ -1,3 +1,4 @@
+import { getDistance } from 'geolib';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
@@ -18,23 +19,46 @@ function getAvailability({ isOnline, isRouteSaved }) {
   return { icon: 'check-circle', tone: 'success', labelKey };
 }
 
+/** Away from the route, its remaining time says nothing about the arrival, so there is no ETA. */
+const useTripText = ({ isOnRoute, progress, fix }, mission) => {
+  const { t } = useTranslation();
+  const { formatTime, formatSlot, formatDuration } = useFormatters();
+  const { formatDistance } = useRouteFormatters();
+  const nowMs = useNowMs();
+
+  if (!isOnRoute) {
+    const distance = fix && formatDistance(getDistance(fix, mission));
+    return {
+      time: t('guidance.unknownTime'),
+      details: [
+        distance
+          ? t('guidance.directDistance', { distance })
+          : formatSlot(mission),
+      ],
+    };
+  }
+  if (progress.hasArrived) {
+    return { time: formatTime(nowMs), details: [formatSlot(mission)] };
+  }
+  const remainingMs = progress.remainingS * 1000;
+  return {
+    time: formatTime(nowMs + remainingMs),
+    details: [
+      formatDuration(Math.max(remainingMs, MINUTE_MS)),
+      formatDistance(progress.remainingM),
+    ],
+  };
+};
+
 /** The ETA, what remains, and the vehicle that the route was computed for. */
 export const TripSummary = ({ guidance, mission }) => {
   const { t } = useTranslation();
-  const { formatTime, formatDuration } = useFormatters();
-  const { formatDistance, formatHeight, formatWeight } = useRouteFormatters();
+  const { formatHeight, formatWeight } = useRouteFormatters();
   const { isOnline } = useSyncStatus();
-  const nowMs = useNowMs();
+  const { time, details } = useTripText(guidance, mission);
 
-  const { track, progress, isRouteSaved } = guidance;
+  const { track, isRouteSaved } = guidance;
   const { profile, heightM, weightT } = track.route.vehicle;
-  const remainingMs = progress.hasArrived ? 0 : progress.remainingS * 1000;
-  const remainders = progress.hasArrived
-    ? []
-    : [
-        formatDuration(Math.max(remainingMs, MINUTE_MS)),
-        formatDistance(progress.remainingM),
-      ];
   const availability = getAvailability({ isOnline, isRouteSaved });
 
   return (
@@ -45,7 +69,7 @@ export const TripSummary = ({ guidance, mission }) => {
           maxFontSizeMultiplier={1.3}
           style={styles.arrivalTime}
         >
-          {formatTime(nowMs + remainingMs)}
+          {time}
           <AppText
             variant="secondary"
             color="textSecondary"
@@ -64,7 +88,7 @@ export const TripSummary = ({ guidance, mission }) => {
         />
       </View>
       <AppText variant="notice" color="textSecondary" numberOfLines={2}>
-        {[...remainders, mission.customerName].join(' · ')}
+        {[...details, mission.customerName].join(' · ')}
       </AppText>
       <View style={styles.availability}>
         <Icon name={availability.icon} size={18} color={availability.tone} />
