@@ -2,9 +2,11 @@ import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { startDrivingSimulator } from './preview/drivingSimulator';
 
 async function startPreview() {
   const services = await createPreviewServices();
+  startDrivingSimulator(services);
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     initialProps: { services },

@@ -18,7 +18,7 @@ async function openScanner({ isCameraDenied = false } = {}) {
   }
   fireEvent.press(screen.getByText('Garage Morel'));
   fireEvent.press(await screen.findByLabelText('Scan, 0 of 1'));
-  await screen.findByText('Point at a label');
+  await screen.findByText('0 of 1 scanned');
   return app;
 }
 

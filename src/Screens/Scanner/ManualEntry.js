@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../Components/IconButton';
 import { TextField } from '../../Components/TextField';
 
-export const ManualEntry = ({ autoFocus, onSubmit }) => {
+export const ManualEntry = ({ onSubmit, ...textFieldProps }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const isEmpty = text.trim() === '';
@@ -16,10 +16,10 @@ export const ManualEntry = ({ autoFocus, onSubmit }) => {
 
   return (
     <TextField
+      {...textFieldProps}
       aria-label={t('scanner.codeField')}
       placeholder={t('scanner.codeField')}
       icon="keyboard-outline"
-      autoFocus={autoFocus}
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="done"

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../Components/AppText';
-import { Button } from '../../Components/Button';
 import { getPrintableCode } from '../../Domain/barcodeMatching';
 import { useMissionsById } from '../../Hooks/useMissions';
 import { useControllers } from '../../Hooks/useRuntime';
 import { LoadingChecklist } from './LoadingChecklist';
 import { SCAN_APPEARANCE } from './scanAppearance';
 import { ScannerLayout } from './ScannerLayout';
-import { ScanResultCard } from './ScanResultCard';
 import { useScanner } from './useScanner';
 
 export const ParcelLookupScreen = ({ navigation }) => {
@@ -66,33 +64,23 @@ export const ParcelLookupScreen = ({ navigation }) => {
           {t('lookup.title')}
         </AppText>
       }
+      hint={{
+        title: t('lookup.waitingTitle'),
+        detail: t('lookup.waitingDetail'),
+      }}
+      resultLeading={
+        mission && (
+          <AppText
+            variant="hero"
+            color={SCAN_APPEARANCE[result.type].tone}
+            allowFontScaling={false}
+            style={styles.sequence}
+          >
+            {mission.sequence}
+          </AppText>
+        )
+      }
     >
-      <ScanResultCard
-        title={t('lookup.waitingTitle')}
-        detail={t('lookup.waitingDetail')}
-        {...result}
-        leading={
-          mission && (
-            <AppText
-              variant="hero"
-              color={SCAN_APPEARANCE[result.type].tone}
-              allowFontScaling={false}
-              style={styles.sequence}
-            >
-              {mission.sequence}
-            </AppText>
-          )
-        }
-      />
-      {result?.nextItem && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="plus"
-          title={t('scanner.countAnother')}
-          onPress={scanner.countAnother}
-        />
-      )}
       <LoadingChecklist />
     </ScannerLayout>
   );

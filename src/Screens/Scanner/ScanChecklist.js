@@ -2,7 +2,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { ProgressBar } from '../../Components/ProgressBar';
 
-/** A counter above a short scrolling list, which is the part that shrinks on a small screen. */
+/** A counter and its items, in the height that the rest of the panel leaves. */
 export const ScanChecklist = ({
   title,
   trailing,
@@ -11,35 +11,33 @@ export const ScanChecklist = ({
   items,
   renderItem,
 }) => (
-  <>
-    <View style={styles.summary}>
-      <View style={styles.titleRow}>
-        <AppText variant="title" style={styles.title}>
-          {title}
-        </AppText>
-        {trailing}
+  <FlatList
+    data={items}
+    renderItem={renderItem}
+    keyboardShouldPersistTaps="handled"
+    style={styles.list}
+    ListHeaderComponent={
+      <View style={styles.summary}>
+        <View style={styles.titleRow}>
+          <AppText variant="title" style={styles.title}>
+            {title}
+          </AppText>
+          {trailing}
+        </View>
+        <ProgressBar
+          label={title}
+          value={doneCount}
+          total={totalCount}
+          color={doneCount === totalCount ? 'success' : 'accent'}
+        />
       </View>
-      <ProgressBar
-        label={title}
-        value={doneCount}
-        total={totalCount}
-        color={doneCount === totalCount ? 'success' : 'accent'}
-      />
-    </View>
-    {items.length > 0 && (
-      <FlatList
-        data={items}
-        renderItem={renderItem}
-        initialNumToRender={4}
-        style={styles.list}
-      />
-    )}
-  </>
+    }
+  />
 );
 
 const styles = StyleSheet.create({
-  summary: { gap: 8 },
+  list: { flex: 1, marginTop: -10, marginBottom: -6 },
+  summary: { gap: 8, paddingTop: 10, paddingBottom: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
-  list: { flexGrow: 0, maxHeight: 132, marginVertical: -6 },
 });

@@ -13,17 +13,21 @@ import { useServices } from '../../Hooks/useRuntime';
 import { RADII, SCREEN_MARGIN } from '../../Themes/metrics';
 import { CameraExplanation } from './CameraExplanation';
 import { ManualEntry } from './ManualEntry';
+import { ScanResultCard } from './ScanResultCard';
 import { Viewfinder } from './Viewfinder';
 
 const PANEL_GAP = 12;
 
 /**
- * The camera, its controls and manual entry, shared by the mission scanner and the parcel lookup.
- * `children` fill the panel; `primaryAction` holds the props of the last button.
+ * The camera, manual entry and last result, shared by the mission scanner and the parcel lookup.
+ * `hint` is the `{ title, detail }` shown before the first scan, `children` follow the result, and
+ * `primaryAction` holds the props of the last button.
  */
 export const ScannerLayout = ({
   scanner,
   header,
+  hint,
+  resultLeading,
   isPaused,
   isAboveTabBar,
   primaryAction,
@@ -33,43 +37,63 @@ export const ScannerLayout = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { ScannerCamera } = useServices().views;
-  const isScreenActive = useIsScreenActive();
+  const isScanning = useIsScreenActive() && !isPaused;
   const isNarrow = useIsNarrowScreen();
   const isGranted = usePermission('camera');
   const [hasCamera, setHasCamera] = useState(true);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  /** While typing, the panel takes the whole screen, so that it fits above the keyboard. */
   const [isTyping, setIsTyping] = useState(false);
 
-  const isCameraBlocked = isGranted === false || !hasCamera;
-  const isScanning = isScreenActive && !isPaused && !isTyping;
+  const { result } = scanner;
+  const showsCamera = isGranted !== false && hasCamera && !isTyping;
   const paddingBottom = Math.max(PANEL_GAP, isAboveTabBar ? 0 : insets.bottom);
   const modeLabel = t(isTyping ? 'scanner.useCamera' : 'scanner.typeCode');
 
   return (
     <Screen style={styles.screen}>
-      {isGranted && hasCamera && (
-        <View style={styles.camera}>
-          <ScannerCamera
-            isActive={isScanning}
-            isTorchOn={isScanning && isTorchOn}
-            onCodesScanned={scanner.handleFrame}
-            onUnavailable={() => setHasCamera(false)}
-          />
-        </View>
-      )}
       <View style={styles.header}>{header}</View>
-      {isCameraBlocked ? (
-        <CameraExplanation hasCamera={hasCamera} />
-      ) : (
-        <Viewfinder resultType={scanner.result?.type} isScanning={!isTyping} />
+      {showsCamera && (
+        <Viewfinder resultType={result?.type}>
+          {isGranted && (
+            <ScannerCamera
+              isActive={isScanning}
+              isTorchOn={isScanning && isTorchOn}
+              onCodesScanned={scanner.handleFrame}
+              onUnavailable={() => setHasCamera(false)}
+            />
+          )}
+        </Viewfinder>
+      )}
+      {!showsCamera && !isTyping && (
+        <CameraExplanation
+          hasCamera={hasCamera}
+          onRetry={() => setHasCamera(true)}
+        />
       )}
       <View style={[styles.panel, { paddingBottom }]}>
-        {children}
-        {(isTyping || isCameraBlocked) && (
-          <ManualEntry autoFocus={isTyping} onSubmit={scanner.submitCode} />
+        {!showsCamera && (
+          <ManualEntry
+            autoFocus={isTyping}
+            onFocus={() => setIsTyping(true)}
+            onSubmit={scanner.submitCode}
+          />
         )}
+        {(result || showsCamera) && (
+          <ScanResultCard {...(result ?? hint)} leading={resultLeading} />
+        )}
+        {result?.nextItem && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="plus"
+            title={t('scanner.countAnother')}
+            onPress={scanner.countAnother}
+          />
+        )}
+        {children}
         <ButtonRow>
-          {!isCameraBlocked && !isTyping && (
+          {showsCamera && (
             <Button
               role="switch"
               aria-label={t('scanner.torch')}
@@ -79,7 +103,7 @@ export const ScannerLayout = ({
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           )}
-          {!isCameraBlocked && (
+          {(showsCamera || isTyping) && (
             <Button
               variant="secondary"
               icon={isTyping ? 'barcode-scan' : 'keyboard-outline'}
@@ -99,14 +123,12 @@ export const ScannerLayout = ({
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  screen: { backgroundColor: colors.ink },
-  // The panel covers the lower part of the screen; this keeps the image's centre in the viewfinder.
-  camera: { position: 'absolute', top: 0, width: '100%', height: '75%' },
-  header: { backgroundColor: colors.cameraScrim },
+  screen: { backgroundColor: colors.ink, overflow: 'hidden' },
+  // The viewfinder's camera image extends under the header.
+  header: { zIndex: 1, backgroundColor: colors.cameraScrim },
   panel: {
-    flexShrink: 1,
+    flex: 1,
     gap: PANEL_GAP,
-    marginTop: -RADII.sheet,
     padding: SCREEN_MARGIN,
     backgroundColor: colors.card,
     borderTopLeftRadius: RADII.sheet,

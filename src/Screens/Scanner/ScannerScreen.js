@@ -14,7 +14,6 @@ import { useControllers } from '../../Hooks/useRuntime';
 import { ExtraItemSheet } from './ExtraItemSheet';
 import { ScanChecklist } from './ScanChecklist';
 import { ScannerLayout } from './ScannerLayout';
-import { ScanResultCard } from './ScanResultCard';
 import { useScanner } from './useScanner';
 
 const renderItem = ({ item }) => <ItemRow item={item} />;
@@ -73,26 +72,13 @@ export const ScannerScreen = ({ navigation, route }) => {
     <ScannerLayout
       scanner={scanner}
       header={<ScreenHeader isOverlay title={t('scanner.title')} />}
+      hint={t('scanner.waiting', { returnObjects: true })}
       isPaused={extraResult !== null}
       primaryAction={{
         title: t('common.done'),
         onPress: () => navigation.goBack(),
       }}
     >
-      <ScanResultCard
-        title={t('scanner.waiting.title')}
-        detail={t('scanner.waiting.detail')}
-        {...result}
-      />
-      {result?.nextItem && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="plus"
-          title={t('scanner.countAnother')}
-          onPress={scanner.countAnother}
-        />
-      )}
       {['unknown', 'otherMission'].includes(result?.type) && (
         <Button
           isCompact

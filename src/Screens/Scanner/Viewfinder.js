@@ -1,45 +1,54 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../Themes/metrics';
 import { SCAN_APPEARANCE } from './scanAppearance';
 
-/** Dims the camera image around a frame that takes the colour of the last result. */
-export const Viewfinder = ({ resultType, isScanning }) => {
+/** Enough to pass under the header. It is the same below, so the frame marks the image's centre. */
+const CAMERA_OVERFLOW = 130;
+/** What the header, the result and the buttons need. The viewfinder takes half of the rest. */
+const RESERVED_HEIGHT = 300;
+
+/** Dims the camera in `children` around a frame that takes the colour of the last result. */
+export const Viewfinder = ({ resultType, children }) => {
   const { colors } = useTheme().theme;
   const styles = useStyles();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
 
-  if (!isScanning) {
-    return <View style={styles.pausedArea} />;
-  }
+  const height = (windowHeight - RESERVED_HEIGHT * fontScale) / 2;
   const borderColor =
     colors[SCAN_APPEARANCE[resultType]?.frameColor ?? 'onPrimary'];
   return (
-    <View style={styles.area}>
-      <View style={[styles.frame, { borderColor }]} />
+    <View style={[styles.viewfinder, { height }]}>
+      <View style={styles.camera}>{children}</View>
+      <View style={styles.mask}>
+        <View style={[styles.frame, { borderColor }]} />
+      </View>
     </View>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  area: {
+  viewfinder: { minHeight: 96 },
+  camera: {
+    position: 'absolute',
+    top: -CAMERA_OVERFLOW,
+    bottom: -CAMERA_OVERFLOW,
+    width: '100%',
+  },
+  mask: {
     flex: 1,
-    minHeight: 132,
     alignItems: 'center',
     justifyContent: 'center',
+    marginBottom: -RADII.sheet,
     paddingBottom: RADII.sheet + 12,
     overflow: 'hidden',
-  },
-  pausedArea: {
-    flex: 1,
-    minHeight: RADII.sheet,
-    backgroundColor: colors.cameraScrim,
   },
   frame: {
     flex: 1,
     width: '82%',
-    maxHeight: 220,
+    maxHeight: 210,
     borderWidth: 4,
     borderRadius: RADII.sheet,
-    boxShadow: `0 0 0 1000px ${colors.cameraScrim}`,
+    boxShadow: `0 0 0 600px ${colors.cameraScrim}`,
   },
 }));
