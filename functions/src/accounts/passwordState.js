@@ -42,7 +42,7 @@ export function isPasswordInUse(authUser, delivery) {
     return hasPassword(authUser) && !delivery.replacesPassword;
   }
   const hasSignedIn =
-    Date.parse(authUser.metadata.lastRefreshTime) >= delivery.passwordSetAt;
+    Date.parse(authUser.metadata.lastSignInTime) > delivery.passwordSetAt;
   return hasSignedIn || !matchesInitialPassword(authUser, delivery);
 }
 
