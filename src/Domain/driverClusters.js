@@ -1,5 +1,6 @@
 import Supercluster from 'supercluster';
-import { MAX_MAP_ZOOM, TILE_SIZE } from './mapProjection';
+import { MAX_TILE_ZOOM } from './limits';
+import { TILE_SIZE } from './mapProjection';
 
 /** In points: two drivers that are closer than this would overlap on the map. */
 const CLUSTER_RADIUS = 48;
@@ -14,7 +15,7 @@ export function indexDriverClusters(drivers) {
   const index = new Supercluster({
     radius: CLUSTER_RADIUS,
     extent: TILE_SIZE,
-    maxZoom: MAX_MAP_ZOOM,
+    maxZoom: MAX_TILE_ZOOM,
   }).load(
     drivers.map(driver => ({
       type: 'Feature',
@@ -40,9 +41,13 @@ export function indexDriverClusters(drivers) {
       drivers: index
         .getLeaves(clusterId, Infinity)
         .map(leaf => leaf.properties.driver),
-      splitZoom: splitZoom <= MAX_MAP_ZOOM ? splitZoom : null,
+      splitZoom: splitZoom <= MAX_TILE_ZOOM ? splitZoom : null,
     };
   }
 
-  return zoom => index.getClusters(WORLD_BOUNDS, zoom).map(convertFeature);
+  // Past its maximum zoom Supercluster returns lone points, which would hide each other.
+  return zoom =>
+    index
+      .getClusters(WORLD_BOUNDS, Math.min(zoom, MAX_TILE_ZOOM))
+      .map(convertFeature);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppMap } from '../../Components/Map/AppMap';
@@ -10,12 +10,16 @@ import { SCREEN_MARGIN } from '../../Themes/metrics';
 import { ClusterSheet } from './ClusterSheet';
 import { FleetCard, SelectedDriverCard } from './MapCard';
 import { LegendSheet } from './MapLegend';
-import { useDriverMarkers, useMissionMarkers } from './useFleetMarkers';
+import { useFleetMarkers } from './useFleetMarkers';
 
 const CARD_MARGIN = 12;
 // Past this count, pins are numbered only from this zoom on, where they no longer overlap.
 const MAX_NUMBERED_PIN_COUNT = 40;
 const NUMBERED_PIN_ZOOM = 16;
+
+function getDriverPoints({ coordinates }) {
+  return coordinates ? [coordinates] : [];
+}
 
 /** The map of `locatedDrivers` and `missions`, of which at least one is not empty. */
 export const FleetMap = ({
@@ -69,24 +73,18 @@ export const FleetMap = ({
     fitCamera();
   }
 
-  const missionMarkers = useMissionMarkers({
+  const markers = useFleetMarkers({
     missions,
     isNumbered:
       missions.length <= MAX_NUMBERED_PIN_COUNT || zoom >= NUMBERED_PIN_ZOOM,
-    onOpenMission: openMission,
-  });
-  const driverMarkers = useDriverMarkers({
     locatedDrivers,
     selectedDriverId: selectedDriver?.id,
     zoom,
     serverNowMs,
     onSelectDriver,
     onOpenCluster: openCluster,
+    onOpenMission: openMission,
   });
-  const markers = useMemo(
-    () => [...missionMarkers, ...driverMarkers],
-    [missionMarkers, driverMarkers],
-  );
 
   return (
     <View style={styles.container}>
@@ -139,10 +137,6 @@ export const FleetMap = ({
     </View>
   );
 };
-
-function getDriverPoints({ coordinates }) {
-  return coordinates ? [coordinates] : [];
-}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -13,20 +13,28 @@ const PinText = props => (
   <AppText variant="secondaryStrong" allowFontScaling={false} {...props} />
 );
 
-export const DriverPin = ({ displayName, isStale, isSelected }) => {
+export const DriverPin = ({ displayName, isStale }) => {
   const color = isStale ? 'ink' : 'onPrimary';
   return (
-    <View style={isSelected && styles.halo}>
-      <View style={[styles.driver, isStale && styles.staleDriver]}>
-        {displayName ? (
-          <PinText color={color}>{getInitials(displayName)}</PinText>
-        ) : (
-          <Icon name="account" size={20} color={color} />
-        )}
-      </View>
+    <View style={[styles.driver, isStale && styles.staleDriver]}>
+      {displayName ? (
+        <PinText color={color}>{getInitials(displayName)}</PinText>
+      ) : (
+        <Icon name="account" size={20} color={color} />
+      )}
     </View>
   );
 };
+
+/** Points at its position from above, which leaves the pin of the mission there in view. */
+export const SelectedDriverPin = props => (
+  <View style={styles.callout}>
+    <View style={styles.pointer} />
+    <View style={styles.ring}>
+      <DriverPin {...props} />
+    </View>
+  </View>
+);
 
 export const ClusterPin = ({ driverCount }) => (
   <View style={[styles.driver, styles.cluster]}>
@@ -46,10 +54,20 @@ export const MissionDot = ({ status }) => (
 );
 
 const styles = StyleSheet.create({
-  halo: {
-    padding: 8,
+  // A marker is centred on its position, so the lower half stays empty.
+  callout: { height: 132, alignItems: 'center' },
+  pointer: {
+    position: 'absolute',
+    top: 38,
+    width: 20,
+    height: 20,
+    backgroundColor: lightColors.highlight,
+    transform: [{ rotate: '45deg' }],
+  },
+  ring: {
+    padding: 4,
     borderRadius: RADII.pill,
-    backgroundColor: `${lightColors.tileGradientStart}66`,
+    backgroundColor: lightColors.highlight,
   },
   driver: {
     minWidth: 44,

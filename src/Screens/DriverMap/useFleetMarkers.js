@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { MissionPin } from '../../Components/Map/MissionPin';
 import { indexDriverClusters } from '../../Domain/driverClusters';
 import { isPositionStale } from '../../Domain/fleetSummary';
-import { ClusterPin, DriverPin, MissionDot } from './FleetPins';
+import { isOngoingStatus } from '../../Domain/missionStatus';
+import {
+  ClusterPin,
+  DriverPin,
+  MissionDot,
+  SelectedDriverPin,
+} from './FleetPins';
 
-export const useMissionMarkers = ({ missions, isNumbered, onOpenMission }) => {
+const useMissionMarkers = ({ missions, isNumbered, onOpenMission }) => {
   const { t } = useTranslation();
   return useMemo(
     () =>
@@ -14,6 +20,7 @@ export const useMissionMarkers = ({ missions, isNumbered, onOpenMission }) => {
         id: `mission-${mission.id}`,
         lat: mission.lat,
         lon: mission.lon,
+        isOngoing: isOngoingStatus(mission.status),
         element: isNumbered ? (
           <MissionPin mission={mission} />
         ) : (
@@ -30,8 +37,8 @@ export const useMissionMarkers = ({ missions, isNumbered, onOpenMission }) => {
   );
 };
 
-/** The selected driver stays out of every cluster, on top of the other markers. */
-export const useDriverMarkers = ({
+/** The selected driver stays out of every cluster, on top of the other drivers. */
+const useDriverMarkers = ({
   locatedDrivers,
   selectedDriverId,
   zoom,
@@ -51,15 +58,10 @@ export const useDriverMarkers = ({
   return useMemo(() => {
     const getDriverProps = ({ id, displayName, positionAt }) => {
       const isStale = isPositionStale(serverNowMs - positionAt);
+      const Pin = id === selectedDriverId ? SelectedDriverPin : DriverPin;
       const name = displayName ?? t('fleet.unknownDriver');
       return {
-        element: (
-          <DriverPin
-            displayName={displayName}
-            isStale={isStale}
-            isSelected={id === selectedDriverId}
-          />
-        ),
+        element: <Pin displayName={displayName} isStale={isStale} />,
         label: isStale ? t('fleet.map.staleDriverLabel', { name }) : name,
         onPress: () => onSelectDriver(id),
       };
@@ -89,4 +91,19 @@ export const useDriverMarkers = ({
     onSelectDriver,
     onOpenCluster,
   ]);
+};
+
+/** Returns the AppMap markers. Drivers cover missions, except the selected driver's ongoing ones. */
+export const useFleetMarkers = options => {
+  const missionMarkers = useMissionMarkers(options);
+  const driverMarkers = useDriverMarkers(options);
+  const hasSelection = options.selectedDriverId !== undefined;
+
+  return useMemo(() => {
+    const [topMarkers, bottomMarkers] = partition(
+      missionMarkers,
+      marker => hasSelection && marker.isOngoing,
+    );
+    return [...bottomMarkers, ...driverMarkers, ...topMarkers];
+  }, [missionMarkers, driverMarkers, hasSelection]);
 };

@@ -14,11 +14,14 @@ const OTHER_COUNTERS = ['planned', 'partial', 'failed'];
 
 // The header does not scroll, so large text must leave room for the list.
 const MAX_FONT_SCALE = 1.2;
+// More digits do not fit a third of a small screen in the display size.
+const MAX_LARGE_FIGURE = 999;
 
 /** `counts` is undefined while the summary loads. `onOpenCounter` receives a counter's name. */
 export const FleetCounters = ({ counts, onOpenCounter }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const figureVariant = counts?.total > MAX_LARGE_FIGURE ? 'title' : 'display';
 
   return (
     <View>
@@ -31,7 +34,7 @@ export const FleetCounters = ({ counts, onOpenCounter }) => {
             onPress={() => onOpenCounter(counter)}
           >
             <AppText
-              variant="display"
+              variant={figureVariant}
               color={counts?.[counter] > 0 ? tone : 'textSecondary'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
@@ -40,6 +43,8 @@ export const FleetCounters = ({ counts, onOpenCounter }) => {
             <AppText
               variant="chip"
               color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {t(`fleet.counters.${counter}.label`)}
@@ -75,27 +80,24 @@ export const FleetCounters = ({ counts, onOpenCounter }) => {
   );
 };
 
-// Equal thirds, except that a wider figure takes the room it needs.
-const COLUMN = { flexGrow: 1, minWidth: '30%' };
-
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', gap: 8 },
   tile: {
-    ...COLUMN,
+    flex: 1,
     paddingLeft: 12,
     paddingRight: 6,
     paddingVertical: 10,
     borderRadius: RADII.card,
     backgroundColor: colors.card,
   },
-  pills: { rowGap: 0, minHeight: MIN_TARGET_SIZE, marginBottom: -10 },
+  pills: { minHeight: MIN_TARGET_SIZE, marginBottom: -10 },
   pillTarget: {
-    ...COLUMN,
+    flex: 1,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
   },
   pill: {
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 7,
     borderRadius: RADII.pill,
     backgroundColor: colors.onHeaderFill,

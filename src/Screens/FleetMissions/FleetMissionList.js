@@ -32,6 +32,7 @@ export const FleetMissionList = ({
     [navigation],
   );
 
+  const isComplete = resource.data?.hasMore === false;
   const renderMission = ({ item: mission }) => (
     <View style={styles.row}>
       <MissionCard
@@ -60,11 +61,13 @@ export const FleetMissionList = ({
         </>
       }
       ListEmptyComponent={
-        resource.data && !resource.data.hasMore ? (
-          <EmptyState {...emptyState} />
-        ) : (
-          <ResourcePlaceholder resource={resource} />
-        )
+        <View style={(isComplete || resource.errorCode) && styles.message}>
+          {isComplete ? (
+            <EmptyState {...emptyState} />
+          ) : (
+            <ResourcePlaceholder resource={resource} />
+          )}
+        </View>
       }
       {...listProps}
     />
@@ -74,5 +77,6 @@ export const FleetMissionList = ({
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN },
   row: { paddingBottom: 12 },
+  message: { paddingTop: '22%' },
   notice: { marginBottom: 12 },
 });
