@@ -75,8 +75,8 @@ export function planDownloadMerge(state, { bundles, removedIds }) {
  * behind for good, so its last event is queued again. `stateBeforeQuery` predates the download,
  * since an event that is acknowledged during the download is not in it yet.
  */
-export function buildStatusReplays(stateBeforeQuery, bundles) {
-  return bundles.flatMap(({ mission }) => {
+export function buildStatusReplays(stateBeforeQuery, remoteMissions) {
+  return remoteMissions.flatMap(mission => {
     const { statusEvents } = selectMissionDetails(stateBeforeQuery, mission.id);
     const localStatus = selectMission(stateBeforeQuery, mission.id)?.status;
     const { synced, ...event } =

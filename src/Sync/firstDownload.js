@@ -1,23 +1,18 @@
 import { buildAccountUpsert } from '../Database/accountTable';
-import { RECORD_TABLES } from '../Database/recordTables';
 import { isMissionListed } from '../Domain/missionListing';
-import { addDays, getWorkDate, getWorkDayStartMs } from '../Domain/workDay';
+import { addDays, getWorkDate } from '../Domain/workDay';
 import { malformedMissionsCounted } from '../Redux/missionsSlice';
 import { planDownloadMerge } from './downloadMerge';
 import { downloadMissionBundles } from './missionDownload';
-import { downloadSentRecords } from './sentRecords';
+import { buildRecordInserts, downloadSentRecords } from './sentRecords';
 
 /** Returns the SQL statements that store the driver's day. */
-async function downloadDriverDay(
-  scope,
-  { user: driver, employer },
-  onProgress,
-) {
+async function downloadDriverDay(scope, account, onProgress) {
+  const { user: driver, employer } = account;
   const { clock, missionAPI, recordAPI } = scope.services;
   const nowMs = clock.now();
   const workDate = getWorkDate(nowMs, employer.timeZone);
   const dates = [addDays(workDate, -1), workDate];
-  const receivedSinceMs = getWorkDayStartMs(dates[0], employer.timeZone);
 
   const downloadRoute = async () =>
     downloadMissionBundles(missionAPI, {
@@ -28,25 +23,16 @@ async function downloadDriverDay(
     });
   const [{ bundles, malformedIds }, sentRecords] = await Promise.all([
     downloadRoute(),
-    downloadSentRecords(recordAPI, { driver, receivedSinceMs }),
+    downloadSentRecords(recordAPI, { account, sinceDate: dates[0] }),
   ]);
   scope.dispatch(malformedMissionsCounted(malformedIds.length));
 
-  // A malformed mission finds its records once it is repaired.
-  const missionIds = new Set([
-    ...bundles.map(bundle => bundle.mission.id),
-    ...malformedIds,
-  ]);
-  const recordInserts = sentRecords
-    .filter(({ record }) => missionIds.has(record.missionId))
-    .map(({ collection, record }) =>
-      RECORD_TABLES[collection].buildInsert(record),
-    );
+  const missions = bundles.map(bundle => bundle.mission);
   const { statements } = planDownloadMerge(scope.getState(), {
     bundles,
     removedIds: [],
   });
-  return [...statements, ...recordInserts];
+  return [...statements, ...buildRecordInserts(sentRecords, missions)];
 }
 
 /**

@@ -11,7 +11,8 @@ import {
   countActionItems,
 } from '../Database/queueItemsTable';
 import { RECORD_TABLES } from '../Database/recordTables';
-import { recordsSynced } from '../Redux/missionsSlice';
+import { AppError } from '../Domain/errors';
+import { recordsSynced, selectMission } from '../Redux/missionsSlice';
 import { positionQueued, queueCounted, recordQueued } from '../Redux/syncSlice';
 
 const CHANNELS_BY_COLLECTION = {
@@ -41,6 +42,12 @@ export function createQueueStorage(scope) {
   function saveRecord(collection, createRecord) {
     return scope.runExclusive(async () => {
       const record = createRecord();
+      if (!selectMission(scope.getState(), record.missionId)) {
+        throw new AppError(
+          'missionChanged',
+          `Mission is not on the phone: missionId=${record.missionId}`,
+        );
+      }
       const statements = [
         RECORD_TABLES[collection].buildInsert(record),
         buildQueueInsert(collection, record),

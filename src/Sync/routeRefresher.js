@@ -20,6 +20,7 @@ import { queueCounted } from '../Redux/syncSlice';
 import { refreshAccount } from './accountRefresh';
 import { buildStatusReplays, planDownloadMerge } from './downloadMerge';
 import { downloadMissionBundles, isLiveDocument } from './missionDownload';
+import { planRecordRestore } from './sentRecords';
 
 function getLatestUpdateMs(missionDocuments) {
   const updateTimes = missionDocuments.map(({ updatedAt }) => updatedAt);
@@ -28,7 +29,7 @@ function getLatestUpdateMs(missionDocuments) {
 
 /** Keeps the account and the route of a signed-in user up to date, one refresh at a time. */
 export function createRouteRefresher(scope) {
-  const { clock, database, missionAPI } = scope.services;
+  const { clock, database, missionAPI, recordAPI } = scope.services;
   const runSerially = pLimit(1);
   /** `{ dates, missionDocuments, incompleteIds }` of the last download; null after a failed one. */
   let serverView = null;
@@ -45,15 +46,20 @@ export function createRouteRefresher(scope) {
     return { state, driver, dates, workDate, nowMs, listedIds };
   }
 
-  function saveDownload(routeQuery, download) {
-    return scope.runExclusive(async () => {
+  async function saveDownload(stateBeforeQuery, download) {
+    const missions = download.bundles.map(bundle => bundle.mission);
+    const recordInserts = await planRecordRestore(recordAPI, {
+      state: stateBeforeQuery,
+      missions,
+    });
+    const statusReplays = buildStatusReplays(stateBeforeQuery, missions);
+
+    await scope.runExclusive(async () => {
       const { statements, routeChanges } = planDownloadMerge(
         scope.getState(),
         download,
       );
-      statements.push(
-        ...buildStatusReplays(routeQuery.state, download.bundles),
-      );
+      statements.push(...recordInserts, ...statusReplays);
       if (statements.length > 0) {
         await database.executeBatch(statements);
         scope.dispatch(missionsLoaded(await loadMissions(database)));
@@ -82,7 +88,7 @@ export function createRouteRefresher(scope) {
       missionDocuments.filter(isLiveDocument).map(({ id }) => id),
     );
     const removedIds = [...listedIds].filter(id => !liveIds.has(id));
-    await saveDownload(routeQuery, { bundles, removedIds });
+    await saveDownload(state, { bundles, removedIds });
 
     scope.dispatch(malformedMissionsCounted(malformedIds.length));
     serverView = { dates, missionDocuments, incompleteIds };
