@@ -1,4 +1,5 @@
 import { createDriverDay, createManager } from '../helpers/emulatorFixtures';
+import { waitForFleetTotal } from '../helpers/fleetFixtures';
 import { openMissionReview } from './pages/fleetPages';
 import {
   goBack,
@@ -60,6 +61,7 @@ test('acceptance 3: after reconnecting, nothing is pending and the manager sees 
   await phone.setControls({ isAirplaneMode: false });
 
   expect(await phone.showsText('Synced', { timeout: 60_000 })).toBe(true);
+  await waitForFleetTotal(employer, missions.length);
   const managerPhone = await openPhone();
   await managerPhone.signIn(await createManager(employer));
   await openMissionReview(managerPhone, { driver, mission: missions[0] });
