@@ -10,6 +10,7 @@ import sortBy from 'lodash/sortBy';
 import zipObject from 'lodash/zipObject';
 import {
   expectedItemSchema,
+  formTemplateSchema,
   missionSchema,
   userSchema,
 } from '../Domain/documentSchemas';
@@ -29,6 +30,9 @@ const RECORD_TIME_FIELDS = {
   formResponses: 'submittedAt',
   attachments: 'createdAt',
 };
+
+// The rules check the type of every record field, but cannot look inside a list.
+const formResponseSchema = formTemplateSchema.pick({ fields: true }).loose();
 
 function parseValidDocuments(documents, schema) {
   return documents.flatMap(document => schema.safeParse(document).data ?? []);
@@ -91,19 +95,24 @@ export function createFleetAPI(client) {
   /**
    * `missionQuery` is `{ employerId, counter, workDate, nowMs }`, with an optional `driverId` and
    * `maxCount`. Closed missions come latest slot first, the others earliest slot first.
+   * `nextMaxCount` is the `maxCount` that reads more of them, or null when the list is complete.
    */
   async function fetchMissions(missionQuery) {
     const documents = await client.fetchDocuments(
       'missions',
       getMissionConstraints(missionQuery),
     );
-    return {
-      // A query on `deleted` would miss the missions that lack the field.
-      missions: parseValidDocuments(documents, missionSchema).filter(mission =>
-        isMissionListed(mission, missionQuery),
-      ),
-      hasMore: documents.length === missionQuery.maxCount,
-    };
+    // A query on `deleted` would miss the missions that lack the field.
+    const missions = parseValidDocuments(documents, missionSchema).filter(
+      mission => isMissionListed(mission, missionQuery),
+    );
+    // Each request reads the list from its start, so doubling keeps the total cost linear.
+    const nextMaxCount =
+      documents.length === missionQuery.maxCount ? documents.length * 2 : null;
+
+    return nextMaxCount && missions.length === 0
+      ? fetchMissions({ ...missionQuery, maxCount: nextMaxCount })
+      : { missions, nextMaxCount };
   }
 
   /** Returns the shape of EMPTY_MISSION_DETAILS, with each record list in order of capture. */
@@ -122,9 +131,14 @@ export function createFleetAPI(client) {
       client.fetchDocuments('expectedItems', [missionFilter]),
       ...MISSION_RECORD_COLLECTIONS.map(fetchRecords),
     ]);
+    const records = zipObject(MISSION_RECORD_COLLECTIONS, recordLists);
     return {
       ...EMPTY_MISSION_DETAILS,
-      ...zipObject(MISSION_RECORD_COLLECTIONS, recordLists),
+      ...records,
+      formResponses: parseValidDocuments(
+        records.formResponses,
+        formResponseSchema,
+      ),
       expectedItems: parseValidDocuments(itemDocuments, expectedItemSchema),
     };
   }

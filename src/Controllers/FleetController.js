@@ -71,22 +71,18 @@ export function createFleetController(scope, { sync }) {
 
   /** `counter` is a key of COUNTER_STATUSES. `driverId` and `maxCount` are optional. */
   async function refreshMissionList({ counter, driverId, maxCount }) {
-    await refreshResource(
-      getMissionListKey({ counter, driverId }),
-      async () => {
-        const { employer } = selectAccount(scope.getState());
-        const nowMs = clock.now();
-        const missionList = await fleetAPI.fetchMissions({
-          employerId: employer.id,
-          counter,
-          driverId,
-          maxCount,
-          workDate: getWorkDate(nowMs, employer.timeZone),
-          nowMs,
-        });
-        return { ...missionList, maxCount };
-      },
-    );
+    await refreshResource(getMissionListKey({ counter, driverId }), () => {
+      const { employer } = selectAccount(scope.getState());
+      const nowMs = clock.now();
+      return fleetAPI.fetchMissions({
+        employerId: employer.id,
+        counter,
+        driverId,
+        maxCount,
+        workDate: getWorkDate(nowMs, employer.timeZone),
+        nowMs,
+      });
+    });
   }
 
   async function fetchDriverNames({ mission, details }) {

@@ -64,7 +64,7 @@ export const useFleetSummary = ({ isEnabled } = {}) =>
     isEnabled,
   });
 
-/** `data` is `{ missions, hasMore }`, with the `maxCount` that they were read with. */
+/** `data` is `{ missions, nextMaxCount }`. */
 export const useFleetMissions = ({
   counter,
   driverId,

@@ -63,7 +63,10 @@ export function createFakeFleet({ clock, drivers: driverSeeds }) {
       .filter(mission => !driverId || mission.driverId === driverId)
       .filter(mission => countMissions([mission], clock.now())[counter] === 1)
       .slice(0, maxCount);
-    return { missions, hasMore: missions.length === maxCount };
+    return {
+      missions,
+      nextMaxCount: missions.length === maxCount ? maxCount * 2 : null,
+    };
   }
 
   fleet.fleetAPI = {

@@ -1,7 +1,8 @@
 import { httpsCallable } from 'firebase/functions';
 import { connectAdminApp } from '../../dev/backend/adminApp';
 import { buildMission } from '../../dev/seed/builders';
-import { saveMissions } from '../../dev/seed/consoleWrites';
+import { saveMissions, updateMission } from '../../dev/seed/consoleWrites';
+import { saveMissionRecord } from '../../dev/seed/driverWrites';
 import { createSimulatedPhone } from '../../dev/seed/fleetSimulation';
 import { COUNTER_STATUSES } from '../../src/Domain/fleetCounters';
 import { MISSION_STATUSES } from '../../src/Domain/missionStatus';
@@ -151,8 +152,22 @@ describe('mission lists', () => {
       ),
     ).toMatchObject({
       missions: [{ sequence: 1 }, { sequence: 2 }],
-      hasMore: true,
+      nextMaxCount: 4,
     });
+  });
+
+  test('a limited list reads past a page of deleted missions', async () => {
+    const { employer, manager, drivers } = await createFleet([
+      { route: { missionCount: 2 } },
+    ]);
+    await updateMission(drivers[0].missions[0].id, { deleted: true });
+    const fleetAPI = await connectFleetAPI(manager);
+
+    const { missions } = await fleetAPI.fetchMissions(
+      getMissionQuery(employer, { counter: 'planned', maxCount: 1 }),
+    );
+
+    expect(missions).toMatchObject([{ sequence: 2 }]);
   });
 
   test('a list by driver holds only the missions of that driver', async () => {
@@ -195,6 +210,29 @@ describe('mission review', () => {
       itemScans: [{ extra: false }, { extra: false }],
       attachments: [{ kind: 'photo', remoteKey: expect.any(String) }],
     });
+  });
+
+  test('leaves out a form response whose fields are malformed', async () => {
+    const { employer, manager, drivers } = await createFleet([
+      { route: { missionCount: 1 } },
+    ]);
+    const [mission] = drivers[0].missions;
+    await saveMissionRecord('formResponses', mission, {
+      revision: 1,
+      fields: [],
+    });
+    await saveMissionRecord('formResponses', mission, {
+      revision: 2,
+      fields: [null],
+    });
+    const fleetAPI = await connectFleetAPI(manager);
+
+    const { formResponses } = await fleetAPI.fetchMissionDetails({
+      employerId: employer.id,
+      missionId: mission.id,
+    });
+
+    expect(formResponses).toMatchObject([{ revision: 1 }]);
   });
 
   test('has no mission for the manager of another employer', async () => {

@@ -50,11 +50,14 @@ test.each([
   ['in_progress', 1],
   ['completed', 0],
   ['failed', 0],
-])('a %s mission past its slot adds %i to delayed', (status, expectedCount) => {
-  const { counts } = summarizeDriver({ missions: [{ ...LATE, status }] });
+])(
+  'a mission that is %s past its slot adds %i to delayed',
+  (status, expectedCount) => {
+    const { counts } = summarizeDriver({ missions: [{ ...LATE, status }] });
 
-  expect(counts.delayed).toBe(expectedCount);
-});
+    expect(counts.delayed).toBe(expectedCount);
+  },
+);
 
 test.each([
   ['live', 'a recent fix', { position: {} }],

@@ -27,7 +27,7 @@ export const DriverMapScreen = ({ navigation, route }) => {
     [drivers],
   );
   const selectedDriver = drivers.find(
-    ({ id }) => id === route.params?.driverId,
+    driver => driver.id === route.params?.driverId && driver.counts.total > 0,
   );
 
   const showsMissions =
@@ -38,17 +38,14 @@ export const DriverMapScreen = ({ navigation, route }) => {
     isEnabled: showsMissions,
   });
   const missions = (showsMissions && missionList.data?.missions) || EMPTY_LIST;
+  const resources = showsMissions ? [summary, missionList] : [summary];
+  const pendingResource = resources.find(({ data }) => !data);
 
   const selectDriver = useCallback(
     driverId => navigation.setParams({ driverId }),
     [navigation],
   );
-  const refreshMap = () => {
-    summary.refresh.run();
-    if (showsMissions) {
-      missionList.refresh.run();
-    }
-  };
+  const refreshMap = () => resources.forEach(({ refresh }) => refresh.run());
 
   return (
     <Screen>
@@ -66,20 +63,21 @@ export const DriverMapScreen = ({ navigation, route }) => {
         <FleetMap
           locatedDrivers={locatedDrivers}
           missions={missions}
+          showsMissions={showsMissions}
           selectedDriver={selectedDriver}
           serverNowMs={serverNowMs}
           onSelectDriver={selectDriver}
         />
       ) : (
         <ScreenContent>
-          {summary.data ? (
+          {pendingResource ? (
+            <ResourcePlaceholder resource={pendingResource} />
+          ) : (
             <EmptyState
               icon="map-marker-off-outline"
               title={t('fleet.map.noPositionsTitle')}
               message={t('fleet.map.noPositionsMessage')}
             />
-          ) : (
-            <ResourcePlaceholder resource={summary} />
           )}
         </ScreenContent>
       )}

@@ -25,6 +25,7 @@ function getDriverPoints({ coordinates }) {
 export const FleetMap = ({
   locatedDrivers,
   missions,
+  showsMissions,
   selectedDriver,
   serverNowMs,
   onSelectDriver,
@@ -99,11 +100,6 @@ export const FleetMap = ({
         <MapButtons
           buttons={[
             {
-              icon: 'information-outline',
-              label: t('fleet.map.legend'),
-              onPress: () => setIsLegendOpen(true),
-            },
-            {
               icon: 'fit-to-screen-outline',
               label: t('fleet.map.fitAll'),
               onPress: fitCamera,
@@ -116,12 +112,14 @@ export const FleetMap = ({
           <SelectedDriverCard
             driver={selectedDriver}
             serverNowMs={serverNowMs}
+            onOpenLegend={() => setIsLegendOpen(true)}
             onClose={() => onSelectDriver(undefined)}
           />
         ) : (
           <FleetCard
             hasPositions={locatedDrivers.length > 0}
-            hasMissionPins={missions.length > 0}
+            hasMissionPins={showsMissions}
+            onOpenLegend={() => setIsLegendOpen(true)}
           />
         )}
       </View>

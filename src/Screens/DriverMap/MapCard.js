@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../Components/AppText';
+import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
 import { BUTTON_WIDTHS, ButtonRow } from '../../Components/ButtonRow';
 import { Card } from '../../Components/Card';
 import { DriverProgress } from '../../Components/Fleet/DriverProgress';
-import { ListRow } from '../../Components/ListRow';
+import { Touchable } from '../../Components/Touchable';
 import { MAP_SHADOW } from '../../Themes/mapAppearance';
 import { StatusLegend } from './MapLegend';
 
-export const SelectedDriverCard = ({ driver, serverNowMs, onClose }) => {
+export const SelectedDriverCard = ({
+  driver,
+  serverNowMs,
+  onOpenLegend,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -29,6 +34,13 @@ export const SelectedDriverCard = ({ driver, serverNowMs, onClose }) => {
         <Button
           isCompact
           variant="secondary"
+          icon="information-outline"
+          aria-label={t('fleet.map.legend')}
+          onPress={onOpenLegend}
+        />
+        <Button
+          isCompact
+          variant="secondary"
           icon="close"
           aria-label={t('fleet.map.showFleet')}
           onPress={onClose}
@@ -38,25 +50,27 @@ export const SelectedDriverCard = ({ driver, serverNowMs, onClose }) => {
   );
 };
 
-export const FleetCard = ({ hasPositions, hasMissionPins }) => {
+export const FleetCard = ({ hasPositions, hasMissionPins, onOpenLegend }) => {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
-      {!hasPositions && (
-        <ListRow
-          icon="map-marker-off-outline"
-          title={t('fleet.map.noPositionsTitle')}
-          subtitle={t('fleet.map.noPositionsMessage')}
-        />
-      )}
-      {hasMissionPins ? (
-        <StatusLegend />
-      ) : (
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('fleet.map.selectDriverHint')}
-        </AppText>
-      )}
-    </Card>
+    <Touchable accessibilityHint={t('fleet.map.legend')} onPress={onOpenLegend}>
+      <Card style={styles.card}>
+        {!hasPositions && (
+          <Banner
+            icon="map-marker-off-outline"
+            message={t('fleet.map.noPositionsNotice')}
+          />
+        )}
+        {hasMissionPins ? (
+          <StatusLegend />
+        ) : (
+          <Banner
+            icon="gesture-tap"
+            message={t('fleet.map.selectDriverHint')}
+          />
+        )}
+      </Card>
+    </Touchable>
   );
 };
 

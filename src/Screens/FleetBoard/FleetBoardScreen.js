@@ -61,7 +61,7 @@ export const FleetBoardScreen = ({ navigation }) => {
         title={t('tabs.FleetBoard')}
         trailing={<RefreshPill resource={summary} />}
       >
-        {!isSearching && (
+        {!isSearching && counts?.total !== 0 && (
           <FleetCounters counts={counts} onOpenCounter={openCounter} />
         )}
       </TabHeader>

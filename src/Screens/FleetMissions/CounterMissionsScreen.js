@@ -19,15 +19,14 @@ export const CounterMissionsScreen = ({ route }) => {
   const [maxCount, setMaxCount] = useState(FIRST_PAGE_SIZE);
   const missionList = useFleetMissions({ counter, maxCount });
 
-  const { missions = [], hasMore = false } = missionList.data ?? {};
+  const { missions = [], nextMaxCount } = missionList.data ?? {};
   const driversById = keyBy(summary.data?.drivers, 'id');
   const getDriverName = ({ driverId }) =>
     driversById[driverId]?.displayName || undefined;
 
-  // Each request reads the list from its start, so doubling keeps the total cost linear.
   const loadMoreMissions = () => {
-    if (hasMore) {
-      setMaxCount(missionList.data.maxCount * 2);
+    if (nextMaxCount) {
+      setMaxCount(nextMaxCount);
     }
   };
 
@@ -47,7 +46,7 @@ export const CounterMissionsScreen = ({ route }) => {
         }}
         onEndReached={loadMoreMissions}
         ListFooterComponent={
-          hasMore && !missionList.errorCode ? (
+          nextMaxCount && !missionList.errorCode ? (
             <ActivityIndicator
               aria-label={t('fleet.loading')}
               color={colors.accent}

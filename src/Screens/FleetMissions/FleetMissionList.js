@@ -32,7 +32,7 @@ export const FleetMissionList = ({
     [navigation],
   );
 
-  const isComplete = resource.data?.hasMore === false;
+  const isLoading = !resource.data && !resource.errorCode;
   const renderMission = ({ item: mission }) => (
     <View style={styles.row}>
       <MissionCard
@@ -61,8 +61,8 @@ export const FleetMissionList = ({
         </>
       }
       ListEmptyComponent={
-        <View style={(isComplete || resource.errorCode) && styles.message}>
-          {isComplete ? (
+        <View style={!isLoading && styles.message}>
+          {resource.data ? (
             <EmptyState {...emptyState} />
           ) : (
             <ResourcePlaceholder resource={resource} />

@@ -31,7 +31,7 @@ export const OtherDriverProofs = ({ mission, details, getDriverName }) => {
       title={t('fleet.review.capturedBy', { name: getDriverName(driverId) })}
       message={Object.entries(countBy(proofs, 'kind'))
         .map(([kind, count]) => t(`fleet.review.proofs.${kind}`, { count }))
-        .join(' · ')}
+        .join(', ')}
     />
   ));
 };

@@ -10,9 +10,7 @@ export function getCounter({ page }, counter) {
 }
 
 export function refreshFleet(phone) {
-  return phone.pressButton(
-    new RegExp(phone.t('fleet.refreshLabel', { age: '' })),
-  );
+  return phone.pressButton(new RegExp(`^${phone.t('common.refresh')}`));
 }
 
 export function openDriverMissions(phone, { displayName }) {

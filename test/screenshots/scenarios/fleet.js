@@ -69,7 +69,6 @@ export async function captureBoard({ phone, capture }) {
   await goBack(phone);
 
   await phone.setControls({ isAirplaneMode: true });
-  await refreshFleet(phone);
   await phone.setControls({ clockOffsetMs: 12 * 60_000 });
   await phone.showsText(
     t('fleet.age', { duration: t('format.minutes', { minutes: 12 }) }),
