@@ -23,9 +23,11 @@ export function installNetworkFaults() {
     const { isAirplaneMode, backendFault } = getControls();
     const createResponse =
       FAULT_RESPONSES[isAirplaneMode ? 'unreachable' : backendFault];
-    const isLocal =
-      new URL(resource.url ?? resource, location.href).origin ===
-      location.origin;
+    const { protocol, origin } = new URL(
+      resource.url ?? resource,
+      location.href,
+    );
+    const isLocal = protocol === 'data:' || origin === location.origin;
     return createResponse && !isLocal
       ? createResponse()
       : browserFetch(resource, options);
