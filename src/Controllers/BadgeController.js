@@ -41,7 +41,7 @@ export function createBadgeController(scope) {
   async function updateStoredPhoto() {
     const url = selectPhotoUrl(scope.getState());
     const storedPhoto = JSON.parse(await settings.getItem(PHOTO_SETTING_KEY));
-    if (storedPhoto?.url === url) {
+    if (storedPhoto?.url === url && (await files.hasFile(storedPhoto.path))) {
       return storedPhoto.path;
     }
     if (storedPhoto) {

@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formTemplateSchema } from '../../Domain/documentSchemas';
 import { readFieldInput } from '../../Domain/formFields';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { AppText } from '../AppText';
@@ -43,8 +44,12 @@ const Answer = ({ field, input, photos }) => {
 /** The answers of `response`, under the labels that the driver saw. */
 export const FormAnswers = ({ response, photos }) => {
   const styles = useStyles();
-  return response.fields.map(field => (
-    <View key={field.key} style={styles.answer}>
+  // The rules check only that `fields` is a list.
+  const fields =
+    formTemplateSchema.shape.fields.safeParse(response.fields).data ?? [];
+
+  return fields.map((field, index) => (
+    <View key={index} style={styles.answer}>
       <AppText variant="secondary" color="textSecondary">
         {field.label}
       </AppText>

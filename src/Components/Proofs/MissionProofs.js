@@ -7,17 +7,14 @@ import {
 import { useAccount } from '../../Hooks/useSession';
 import { SectionTitle } from '../SectionTitle';
 import { FormCard } from './FormCard';
-import { PhotoGrid } from './PhotoGrid';
-import { ProofCard } from './ProofCard';
+import { PhotosCard } from './PhotosCard';
 import { SignatureCard } from './SignatureCard';
-import { usePhotoViewer } from './usePhotoViewer';
 import { VoiceNoteCard } from './VoiceNoteCard';
 
 /** The proofs of a mission. `details` come from the phone for a driver, and the server for a manager. */
 export const MissionProofs = ({ mission, details }) => {
   const { t } = useTranslation();
   const isManager = useAccount().user.role === 'manager';
-  const showPhotos = usePhotoViewer();
 
   const photos = listAttachmentsOfKind(details, 'photo');
   const signatures = listAttachmentsOfKind(details, 'signature');
@@ -35,19 +32,7 @@ export const MissionProofs = ({ mission, details }) => {
   return (
     <>
       <SectionTitle>{t('proofs.title')}</SectionTitle>
-      {photos.length > 0 && (
-        <ProofCard
-          icon="camera"
-          title={t('photo.title')}
-          subtitle={t('photo.savedCount', { count: photos.length })}
-          records={photos}
-        >
-          <PhotoGrid
-            photos={photos}
-            onPressIndex={index => showPhotos(photos, index)}
-          />
-        </ProofCard>
-      )}
+      {photos.length > 0 && <PhotosCard photos={photos} />}
       {signatures.map(signature => (
         <SignatureCard key={signature.id} signature={signature} />
       ))}

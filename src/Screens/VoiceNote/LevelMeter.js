@@ -4,8 +4,7 @@ import times from 'lodash/times';
 import { StyleSheet, View } from 'react-native';
 
 const BAR_COUNT = 32;
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 56;
+const MAX_BAR_PERCENT = 80;
 
 function listLatestLevels(levels) {
   return times(BAR_COUNT, index => levels[levels.length - BAR_COUNT + index]);
@@ -33,22 +32,27 @@ export const LevelMeter = ({ levels, isLive, tone }) => {
 
   return (
     <View aria-hidden style={styles.meter}>
-      {barLevels.map((level, index) => {
-        const height = Math.max(MIN_BAR_HEIGHT, (level || 0) * MAX_BAR_HEIGHT);
-        return (
-          <View key={index} style={[styles.bar, { height, backgroundColor }]} />
-        );
-      })}
+      <View style={[StyleSheet.absoluteFill, styles.bars]}>
+        {barLevels.map((level, index) => {
+          const height = `${(level || 0) * MAX_BAR_PERCENT}%`;
+          return (
+            <View
+              key={index}
+              style={[styles.bar, { height, backgroundColor }]}
+            />
+          );
+        })}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  meter: {
+  meter: { flexGrow: 1, minHeight: 32, maxHeight: 132 },
+  bars: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    height: MAX_BAR_HEIGHT,
   },
-  bar: { width: 4, borderRadius: 2 },
+  bar: { width: 4, minHeight: 4, borderRadius: 2 },
 });

@@ -24,20 +24,22 @@ export const RecorderCard = ({ note }) => {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.status}>
-        <Chip tone={tone} icon={icon} label={t(`voice.phase.${phase}`)} />
-        <AppText role="timer" variant="hero" style={styles.timer}>
-          {formatTimer(durationS)}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t(`voice.phaseHint.${phase}`, { time: formatTimer(remainingS) })}
-        </AppText>
+      <View style={styles.display}>
+        <View style={styles.status}>
+          <Chip tone={tone} icon={icon} label={t(`voice.phase.${phase}`)} />
+          <AppText role="timer" variant="hero" style={styles.timer}>
+            {formatTimer(durationS)}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t(`voice.phaseHint.${phase}`, { time: formatTimer(remainingS) })}
+          </AppText>
+        </View>
+        <LevelMeter
+          levels={note.levels}
+          isLive={phase === 'recording'}
+          tone={tone}
+        />
       </View>
-      <LevelMeter
-        levels={note.levels}
-        isLive={phase === 'recording'}
-        tone={tone}
-      />
       {(phase === 'review' || phase === 'saved') && (
         <VoicePlayer durationS={durationS} fetchUri={note.fetchUri} />
       )}
@@ -46,12 +48,8 @@ export const RecorderCard = ({ note }) => {
 };
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    justifyContent: 'space-evenly',
-    gap: 12,
-    maxHeight: 440,
-  },
+  card: { flexGrow: 1 },
+  display: { flexGrow: 1, justifyContent: 'center' },
   status: { alignItems: 'center', gap: 4 },
   timer: { fontSize: 56, lineHeight: 66, fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../Components/ActionBar';
 import { Banner } from '../../Components/Banner';
 import { Button } from '../../Components/Button';
@@ -49,7 +48,7 @@ export const VoiceNoteScreen = ({ route }) => {
   return (
     <Screen>
       <ScreenHeader title={t('voice.title')} />
-      <ScreenContent contentStyle={styles.content}>
+      <ScreenContent>
         {note.autoSaveReason && (
           <Banner
             tone="success"
@@ -99,7 +98,3 @@ export const VoiceNoteScreen = ({ route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});
