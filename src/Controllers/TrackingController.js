@@ -1,7 +1,8 @@
 import { isClosedStatus } from '../Domain/missionStatus';
 import { isShiftExpired } from '../Domain/trackingPolicy';
 import { getWorkDate } from '../Domain/workDay';
-import { selectMission } from '../Redux/missionsSlice';
+import { selectMission, selectMissionsById } from '../Redux/missionsSlice';
+import { selectSession } from '../Redux/sessionSlice';
 import {
   selectLastMissionAction,
   trackingPromptChanged,
@@ -17,7 +18,6 @@ export function createTrackingController(scope, { sync }) {
   const { appState, foregroundService, permissions } = scope.services;
   const trackingSettings = createTrackingSettings(scope.services);
   const tracker = createTracker(scope, { queue: sync.queue, trackingSettings });
-  let handledMissionAction = null;
   let promptedMissionId = null;
 
   const setPrompt = prompt => scope.dispatch(trackingPromptChanged(prompt));
@@ -110,13 +110,15 @@ export function createTrackingController(scope, { sync }) {
     }
   }
 
-  function handleStoreChange() {
-    scope.runInBackground(tracker.updateStatus);
-    const missionAction = selectLastMissionAction(scope.getState());
-    if (missionAction !== handledMissionAction) {
-      handledMissionAction = missionAction;
-      scope.runInBackground(() => handleMissionAction(missionAction));
-    }
+  function watchState(selectValue, handleChange) {
+    let handledValue = selectValue(scope.getState());
+    scope.subscribeToStore(() => {
+      const value = selectValue(scope.getState());
+      if (value !== handledValue) {
+        handledValue = value;
+        scope.runInBackground(() => handleChange(value));
+      }
+    });
   }
 
   // The driver may be back from the system settings.
@@ -137,7 +139,9 @@ export function createTrackingController(scope, { sync }) {
     if (foregroundService.isSupported) {
       startBackgroundExecution(scope);
     }
-    scope.subscribeToStore(handleStoreChange);
+    watchState(selectSession, tracker.updateStatus);
+    watchState(selectMissionsById, tracker.updateStatus);
+    watchState(selectLastMissionAction, handleMissionAction);
     scope.onClose(
       appState.subscribe(() => scope.runInBackground(refreshPermission)),
     );

@@ -71,6 +71,11 @@ export async function openPhone({
   onTeardown(watchLoggedProblems(page));
   onTeardown(() => browser.close());
 
+  const requestedOrigins = new Set();
+  page.on('request', request =>
+    requestedOrigins.add(new URL(request.url()).origin),
+  );
+
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(
     initialControls => {
@@ -108,6 +113,7 @@ export async function openPhone({
   return {
     page,
     t,
+    requestedOrigins,
     getButton,
     getField,
     getText,

@@ -1,0 +1,103 @@
+import { environment } from '../../dev/backend/localEnvironment';
+import { NOTE_TEMPLATE } from '../helpers/driverPhone';
+import {
+  createDriverDay,
+  getServerDocument,
+} from '../helpers/emulatorFixtures';
+import { waitUntil } from '../helpers/waitUntil';
+import {
+  goBack,
+  openMission,
+  openTile,
+  pressStatuses,
+} from './pages/missionPages';
+import { openPhone } from './pages/phone';
+import { openSignOutSheet, readBrowserStorage } from './pages/privacyPages';
+import {
+  recordVoiceNote,
+  signForDelivery,
+  takePhoto,
+} from './pages/proofPages';
+import { scanItem } from './pages/scannerPages';
+
+const FULL_DAY_TIMEOUT_MS = 180_000;
+
+test('acceptance 9: sign-out warns about 3 pending items, then leaves no mission and no token', async () => {
+  const { driver, missions } = await createDriverDay({
+    missions: [{ customerName: 'Garage Morel' }],
+  });
+  const phone = await openPhone();
+  const listTraces = async () => {
+    const storedText = await readBrowserStorage(phone);
+    return ['Garage Morel', 'refreshToken', 'JFIF'].filter(text =>
+      storedText.includes(text),
+    );
+  };
+  await phone.signIn(driver);
+  await phone.setControls({ isAirplaneMode: true });
+  await openMission(phone, missions[0]);
+  await pressStatuses(phone, 'arrived', 'in_progress');
+  await takePhoto(phone);
+  await goBack(phone);
+
+  await openSignOutSheet(phone);
+  expect(await phone.showsText('3 items not yet sent will be lost.')).toBe(
+    true,
+  );
+  expect(await listTraces()).toHaveLength(3);
+
+  await phone.pressButton('Sign out anyway');
+  await phone.getButton('Sign in').waitFor();
+  expect(await listTraces()).toEqual([]);
+});
+
+test(
+  'a full day of work sends every request to our backend',
+  async () => {
+    const { driver, missions } = await createDriverDay({
+      missions: [
+        {
+          signatureRequired: true,
+          items: [{ code: 'JL-20481-01', label: 'Parcel' }],
+        },
+      ],
+      formTemplate: NOTE_TEMPLATE,
+    });
+    const phone = await openPhone();
+    const { t } = phone;
+
+    await phone.signIn(driver);
+    await openMission(phone, missions[0]);
+    await phone.pressButton(t('trackingLink.send'));
+    await phone.pressButton(t('mission.navigate'));
+    await phone.page.getByTestId('guidance-instruction').waitFor();
+    await pressStatuses(phone, 'arrived', 'in_progress');
+    await openTile(phone, 'scan');
+    await scanItem(phone, missions[0].items[0]);
+    await phone.pressButton(t('common.done'));
+    await takePhoto(phone);
+    await recordVoiceNote(phone);
+    await openTile(phone, 'form');
+    await phone.getField('Note').fill('Done');
+    await phone.pressButton(t('form.submit'));
+    await signForDelivery(phone, { signerName: 'Paul Morel' });
+    await pressStatuses(phone, 'completed');
+    await phone.pressButton(t('mission.backToToday'));
+    await phone.showsText(t('summary.allSent'), { timeout: 60_000 });
+    await phone.openTab('Badge');
+    await waitUntil(
+      async () =>
+        (await getServerDocument('driverPositions', driver.id))
+          ?.trackingState === 'finished',
+    );
+
+    const { host, ports, previewUrl } = environment;
+    const backendOrigins = [ports.auth, ports.firestore, ports.functions].map(
+      port => `http://${host}:${port}`,
+    );
+    expect(phone.requestedOrigins).toEqual(
+      new Set([previewUrl, ...backendOrigins]),
+    );
+  },
+  FULL_DAY_TIMEOUT_MS,
+);
