@@ -102,8 +102,8 @@ export function createMapTileController(scope) {
   }
 
   /**
-   * Returns the `{ tile, uri }` images that draw `tiles`, from bottom to top. A tile that is not
-   * cached has the closest coarser one under it and, offline, the finer ones in its place.
+   * Returns the `{ tile, uri, isRemote }` images that draw `tiles`, from bottom to top. A remote
+   * tile has the closest coarser cached tile under it and, offline, the finer ones over it.
    */
   function listTileImages(tiles, { isOnline }) {
     const missingTiles = reject(tiles, isCached);
@@ -119,9 +119,10 @@ export function createMapTileController(scope) {
         uri: files.getUri(getTilePath(getTileKey(tile))),
       }),
     );
-    const remoteImages = (isOnline ? missingTiles : []).map(tile => ({
+    const remoteImages = missingTiles.map(tile => ({
       tile,
       uri: tileAPI.getTileUrl(tile),
+      isRemote: true,
     }));
     return sortBy(uniqBy([...cachedImages, ...remoteImages], 'uri'), 'tile.z');
   }

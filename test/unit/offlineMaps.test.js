@@ -146,7 +146,19 @@ describe('tiles', () => {
       controllers.mapTiles.listTileImages([getTileAt([5000, 4000], 16)], {
         isOnline: false,
       }),
-    ).toMatchObject([{ tile: { z: 12 } }]);
+    ).toMatchObject([{ tile: { z: 12 } }, { isRemote: true }]);
+  });
+
+  test('offline, a zoom that is not cached is drawn from the finer tiles', async () => {
+    const { controllers, runPrefetch } = await signInWithTiles();
+
+    await runPrefetch();
+
+    const images = controllers.mapTiles.listTileImages(
+      [getTileAt([0, 4000], 15)],
+      { isOnline: false },
+    );
+    expect(images.at(-1).tile.z).toBe(16);
   });
 
   test('the cache stays within its size limit', async () => {

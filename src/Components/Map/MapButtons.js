@@ -19,6 +19,8 @@ export const MapButtons = ({ buttons }) => {
 const useStyles = makeStyles(({ colors }) => ({
   group: {
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: MAP_SHADOW,
   },

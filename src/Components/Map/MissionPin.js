@@ -1,16 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { lightColors } from '../../Themes/colors';
-import { MAP_SHADOW } from '../../Themes/mapAppearance';
-import { RADII } from '../../Themes/metrics';
 import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { AppText } from '../AppText';
+import { MapPin } from './MapPin';
 
-/** A numbered pin in its status colour, or in `tone`. The light tones carry white text in both themes. */
+/** A numbered pin in its status colour, or in `tone`. */
 export const MissionPin = ({
   mission,
   tone = STATUS_APPEARANCE[mission.status].tone,
 }) => (
-  <View style={[styles.pin, { backgroundColor: lightColors[tone] }]}>
+  <MapPin tone={tone}>
     <AppText
       variant="secondaryStrong"
       color="onPrimary"
@@ -18,19 +15,5 @@ export const MissionPin = ({
     >
       {mission.sequence}
     </AppText>
-  </View>
+  </MapPin>
 );
-
-const styles = StyleSheet.create({
-  pin: {
-    minWidth: 34,
-    height: 34,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 3,
-    borderColor: lightColors.paper,
-    boxShadow: MAP_SHADOW,
-  },
-});

@@ -1,6 +1,5 @@
-import { useTheme } from '@rneui/themed';
-import { memo } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
 import { TILE_SIZE } from '../../Domain/mapProjection';
 import {
   getTileKey,
@@ -9,7 +8,7 @@ import {
 } from '../../Domain/mapTiles';
 import { useControllers } from '../../Hooks/useRuntime';
 import { useSyncStatus } from '../../Hooks/useSync';
-import { MAP_COLORS } from '../../Themes/mapAppearance';
+import { ThemedTiles } from './ThemedTiles';
 
 const BACKDROP_ZOOM_OFFSET = 2;
 
@@ -26,9 +25,26 @@ function getTileFrame({ z, x, y }, area) {
   };
 }
 
+/** Offline, a loaded image stays. Any other is unmounted, so that it loads at the reconnection. */
+const TileImage = ({ uri, canLoad, frame }) => {
+  const [isLoaded, setIsLoaded] = useState(false);
+  const handleLoad = useCallback(() => setIsLoaded(true), []);
+
+  return (
+    (canLoad || isLoaded) && (
+      <Image
+        source={{ uri }}
+        resizeMode="stretch"
+        fadeDuration={0}
+        style={[styles.tile, frame]}
+        onLoad={handleLoad}
+      />
+    )
+  );
+};
+
 /** Draws the tiles of `area`. With `hasBackdrop`, coarser ones show while they load. */
 export const TileLayer = memo(({ area, hasBackdrop = false }) => {
-  const { land, tileTint } = MAP_COLORS[useTheme().theme.mode];
   const { mapTiles } = useControllers();
   const { isOnline } = useSyncStatus();
 
@@ -36,24 +52,19 @@ export const TileLayer = memo(({ area, hasBackdrop = false }) => {
     ? [area.zoom - BACKDROP_ZOOM_OFFSET, area.zoom]
     : [area.zoom];
   const tiles = zooms.flatMap(zoom => listTilesInArea(area, getTileZoom(zoom)));
+  const images = mapTiles.listTileImages(tiles, { isOnline });
 
   return (
-    <View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, { backgroundColor: land }]}
-    >
-      {mapTiles.listTileImages(tiles, { isOnline }).map(({ tile, uri }) => (
-        <Image
+    <ThemedTiles>
+      {images.map(({ tile, uri, isRemote }) => (
+        <TileImage
           key={getTileKey(tile)}
-          testID="map-tile"
-          source={{ uri }}
-          resizeMode="stretch"
-          fadeDuration={0}
-          style={[styles.tile, getTileFrame(tile, area)]}
+          uri={uri}
+          canLoad={isOnline || !isRemote}
+          frame={getTileFrame(tile, area)}
         />
       ))}
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: tileTint }]} />
-    </View>
+    </ThemedTiles>
   );
 });
 

@@ -20,33 +20,28 @@ function getAvailability({ isOnline, isRouteSaved }) {
 }
 
 /** Away from the route, its remaining time says nothing about the arrival, so there is no ETA. */
-const useTripText = ({ isOnRoute, progress, fix }, mission) => {
-  const { t } = useTranslation();
+const useTripText = ({ isOnRoute, track, progress, fix }, mission) => {
   const { formatTime, formatSlot, formatDuration } = useFormatters();
   const { formatDistance } = useRouteFormatters();
   const nowMs = useNowMs();
 
   if (!isOnRoute) {
-    const distance = fix && formatDistance(getDistance(fix, mission));
     return {
-      time: t('guidance.unknownTime'),
-      details: [
-        distance
-          ? t('guidance.directDistance', { distance })
-          : formatSlot(mission),
-      ],
+      title: formatDistance(fix ? getDistance(fix, mission) : track.lengthM),
+      captionKey: fix ? 'directDistance' : 'routeLength',
+      details: [formatSlot(mission)],
     };
   }
-  if (progress.hasArrived) {
-    return { time: formatTime(nowMs), details: [formatSlot(mission)] };
-  }
-  const remainingMs = progress.remainingS * 1000;
+  const remainingMs = progress.hasArrived ? 0 : progress.remainingS * 1000;
   return {
-    time: formatTime(nowMs + remainingMs),
-    details: [
-      formatDuration(Math.max(remainingMs, MINUTE_MS)),
-      formatDistance(progress.remainingM),
-    ],
+    title: formatTime(nowMs + remainingMs),
+    captionKey: 'eta',
+    details: progress.hasArrived
+      ? [formatSlot(mission)]
+      : [
+          formatDuration(Math.max(remainingMs, MINUTE_MS)),
+          formatDistance(progress.remainingM),
+        ],
   };
 };
 
@@ -55,7 +50,7 @@ export const TripSummary = ({ guidance, mission }) => {
   const { t } = useTranslation();
   const { formatHeight, formatWeight } = useRouteFormatters();
   const { isOnline } = useSyncStatus();
-  const { time, details } = useTripText(guidance, mission);
+  const { title, captionKey, details } = useTripText(guidance, mission);
 
   const { track, isRouteSaved } = guidance;
   const { profile, heightM, weightT } = track.route.vehicle;
@@ -69,13 +64,13 @@ export const TripSummary = ({ guidance, mission }) => {
           maxFontSizeMultiplier={1.3}
           style={styles.arrivalTime}
         >
-          {time}
+          {title}
           <AppText
             variant="secondary"
             color="textSecondary"
             style={styles.caption}
           >
-            {`  ${t('guidance.eta')}`}
+            {`  ${t(`guidance.${captionKey}`)}`}
           </AppText>
         </AppText>
         <Chip

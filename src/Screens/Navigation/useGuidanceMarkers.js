@@ -1,7 +1,8 @@
 import last from 'lodash/last';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../Components/IconCircle';
+import { Icon } from '../../Components/Icon';
+import { MapPin } from '../../Components/Map/MapPin';
 import { MissionPin } from '../../Components/Map/MissionPin';
 import { doesRouteEndShort } from '../../Domain/guidancePrompts';
 import { VehicleMarker } from './VehicleMarker';
@@ -30,7 +31,11 @@ export const useGuidanceMarkers = ({
         id: 'routeEnd',
         ...last(track.points),
         label: t('guidance.routeEnd'),
-        element: <IconCircle icon="flag-checkered" tone="warning" size={30} />,
+        element: (
+          <MapPin tone="warning">
+            <Icon name="flag-checkered" size={18} color="onPrimary" />
+          </MapPin>
+        ),
       });
     }
     if (position) {

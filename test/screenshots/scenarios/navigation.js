@@ -104,12 +104,10 @@ export async function captureGuidance({ phone, capture }) {
 
 export async function captureOffline({ phone, capture }) {
   const { t } = phone;
-  const cachedTrack = waitForTrack(phone, getTownAddress(1));
-  const { missions, waitForTiles, captureMap } = await signInToTruck(
-    { phone, capture },
-    [{}, {}],
-  );
-  const track = await cachedTrack;
+  const [track, { missions, waitForTiles, captureMap }] = await Promise.all([
+    waitForTrack(phone, getTownAddress(1)),
+    signInToTruck({ phone, capture }, [{}, {}]),
+  ]);
   await waitForTiles();
   await phone.setControls({ isAirplaneMode: true });
 
