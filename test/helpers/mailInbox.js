@@ -23,8 +23,10 @@ export function waitForEmail(address, { emailIndex = 0 } = {}) {
   return waitUntil(async () => (await listInboxEmails(address))[emailIndex]);
 }
 
-export function getEmailPageUrl({ id }) {
-  return `${environment.inboxUrl}/api/email/${id}/html`;
+/** Returns the e-mail's HTML with its inline images served by the inbox. */
+export async function fetchEmailHtml({ id }) {
+  const response = await fetch(`${environment.inboxUrl}/api/email/${id}/html`);
+  return response.text();
 }
 
 export function readPassword({ text }) {

@@ -4,15 +4,10 @@ import { Banner } from '../../Components/Banner';
 import { useSession } from '../../Hooks/useSession';
 import { RenewSessionSheet } from './RenewSessionSheet';
 
-/** Explains an expired session or a disabled account, and asks for the password. */
-export const AccessBanner = ({ style }) => {
+const AccessNotice = ({ accessErrorCode, style }) => {
   const { t } = useTranslation();
-  const { accessErrorCode } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (!accessErrorCode) {
-    return null;
-  }
   return (
     <>
       <Banner
@@ -31,4 +26,12 @@ export const AccessBanner = ({ style }) => {
       )}
     </>
   );
+};
+
+/** Explains an expired session or a disabled account, and asks for the password. */
+export const AccessBanner = ({ style }) => {
+  const { accessErrorCode } = useSession();
+  return accessErrorCode ? (
+    <AccessNotice accessErrorCode={accessErrorCode} style={style} />
+  ) : null;
 };

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { ActionBar } from '../../Components/ActionBar';
 import { Button } from '../../Components/Button';
@@ -81,14 +82,14 @@ export const ChangePasswordScreen = ({ navigation }) => {
 
   return (
     <Screen>
-      <ScreenHeader title={t('settings.changePassword')} />
+      <ScreenHeader title={t('changePassword.title')} />
       <ScreenContent>
         <AccountCard
           icon="shield-key-outline"
           title={t('changePassword.formTitle', LENGTH_LIMITS)}
           message={t('changePassword.formMessage')}
         >
-          <EmailField readOnly value={email} />
+          <EmailField readOnly style={styles.readOnlyField} value={email} />
           <PasswordField
             {...getFieldProps('currentPassword')}
             label={t(
@@ -133,3 +134,7 @@ export const ChangePasswordScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  readOnlyField: { opacity: 0.65 },
+});

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../Components/ActionBar';
 import { Button } from '../../Components/Button';
+import { Card } from '../../Components/Card';
+import { EmptyState } from '../../Components/EmptyState';
 import { ScreenContent } from '../../Components/Screen';
 import { emailSchema } from '../../Domain/credentials';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useControllers } from '../../Hooks/useRuntime';
-import { AccountCard } from './AccountCard';
 import { EmailField } from './EmailField';
 import { RequestErrorBanner } from './RequestErrorBanner';
 
@@ -35,21 +36,23 @@ export const ForgotPasswordForm = ({ initialEmail, onSent }) => {
   return (
     <>
       <ScreenContent>
-        <AccountCard
+        <EmptyState
           icon="lock-reset"
           title={t('forgotPassword.formTitle')}
           message={t('forgotPassword.formMessage')}
         >
-          <EmailField
-            enterKeyHint="send"
-            value={email}
-            error={
-              hasSubmitted && !validEmail && t('forgotPassword.emailInvalid')
-            }
-            onChangeText={setEmail}
-            onSubmitEditing={handleSubmit}
-          />
-        </AccountCard>
+          <Card>
+            <EmailField
+              enterKeyHint="send"
+              value={email}
+              error={
+                hasSubmitted && !validEmail && t('forgotPassword.emailInvalid')
+              }
+              onChangeText={setEmail}
+              onSubmitEditing={handleSubmit}
+            />
+          </Card>
+        </EmptyState>
       </ScreenContent>
       <ActionBar>
         <RequestErrorBanner errorCode={requestReset.errorCode} />

@@ -11,7 +11,7 @@ import { ForgotPasswordLink } from '../Account/ForgotPasswordLink';
 import { DownloadProgress } from './DownloadProgress';
 import { SignInErrorBanner } from './SignInErrorBanner';
 
-export const SignInForm = () => {
+export const SignInForm = ({ onErrorLayout }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSessionController();
@@ -70,12 +70,14 @@ export const SignInForm = () => {
       <ForgotPasswordLink onPress={openForgotPassword} />
       <View style={styles.actions}>
         {errorCode && (
-          <SignInErrorBanner
-            errorCode={errorCode}
-            hasDownloadStarted={progress !== null}
-            onResetPassword={openForgotPassword}
-            onChangeAccount={clearForm}
-          />
+          <View onLayout={onErrorLayout}>
+            <SignInErrorBanner
+              errorCode={errorCode}
+              hasDownloadStarted={progress !== null}
+              onResetPassword={openForgotPassword}
+              onChangeAccount={clearForm}
+            />
+          </View>
         )}
         {signIn.isRunning && progress ? (
           <DownloadProgress {...progress} />

@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,15 +13,25 @@ export const SignInScreen = () => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
 
   return (
     <Screen style={styles.screen}>
-      <ScreenContent bounces={false} contentStyle={styles.content}>
+      <ScreenContent
+        ref={scrollRef}
+        bounces={false}
+        contentStyle={styles.content}
+      >
         <SignInHeader />
         <View
           style={[styles.panel, { paddingBottom: Math.max(insets.bottom, 16) }]}
         >
-          <SignInForm />
+          {/* On a small phone, an error pushes the button below the screen. */}
+          <SignInForm
+            onErrorLayout={() =>
+              scrollRef.current?.scrollToEnd({ animated: false })
+            }
+          />
           <AppText variant="secondary" color="textSecondary" align="center">
             {t('signIn.accountHint')}
           </AppText>

@@ -79,7 +79,7 @@ export const renderHtml = Handlebars.compile(`<!doctype html>
             <td width="38" valign="top" style="padding-top:12px">
               <div class="accent" style="width:26px;border-radius:13px;background:#E4EFFA;color:#085CA7;font-size:14px;line-height:26px;font-weight:700;text-align:center">{{number}}</div>
             </td>
-            <td style="padding-top:12px;font-size:15px;line-height:21px">{{text}}</td>
+            <td class="text" style="padding-top:12px;color:#121820;font-size:15px;line-height:21px">{{text}}</td>
           </tr>
           {{/each}}
         </table>
