@@ -1,7 +1,7 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Command } from 'commander';
 import { createValhallaConfig } from '../functions/src/routing/valhallaConfig';
@@ -37,17 +37,13 @@ async function runTileBuilder({ osmPath, dataDirectory, printsProgress }) {
   const builderProcess = spawn(
     path.join(valhallaDirectory, 'valhalla_build_tiles'),
     ['--inline-config', JSON.stringify(config), path.resolve(osmPath)],
-    { stdio: ['ignore', printsProgress ? 'inherit' : 'ignore', 'inherit'] },
+    { stdio: printsProgress ? 'inherit' : 'ignore' },
   );
   const [exitCode, signal] = await once(builderProcess, 'exit');
   if (exitCode !== 0) {
     throw new Error(
-      `valhalla_build_tiles failed: osmPath=${osmPath}, exitCode=${exitCode}, signal=${signal}`,
+      `valhalla_build_tiles failed (corrupt extract, no road, or out of memory): osmPath=${osmPath}, exitCode=${exitCode}, signal=${signal}`,
     );
-  }
-  const fileNames = await readdir(dataDirectory, { recursive: true });
-  if (!fileNames.some(fileName => fileName.endsWith('.gph'))) {
-    throw new Error(`Extract contains no road: osmPath=${osmPath}`);
   }
 }
 

@@ -53,15 +53,7 @@ async function findPath(engine, { origin, destination }, requestFields) {
   return null;
 }
 
-/** Returns `{ route }` or `{ errorCode: 'noRoute' }`. */
-export async function computeLegRoute(engine, { leg, vehicle, language }) {
-  const path = await findPath(engine, leg, {
-    ...getCostingFields(vehicle),
-    language: VALHALLA_LOCALES[language],
-  });
-  if (!path) {
-    return { errorCode: 'noRoute' };
-  }
+function convertPath(path, { destination }) {
   const points = decode(path.shape, POLYLINE_PRECISION).map(([lat, lon]) => ({
     lat,
     lon,
@@ -70,12 +62,39 @@ export async function computeLegRoute(engine, { leg, vehicle, language }) {
     polyline: path.shape,
     distanceM: Math.round(path.summary.length * 1000),
     durationS: Math.round(path.summary.time),
-    destinationGapM: getDistance(points.at(-1), leg.destination),
-    vehicle,
-    restrictions: await findEndRestrictions(engine, { points, vehicle }),
+    destinationGapM: getDistance(points.at(-1), destination),
     maneuvers: path.maneuvers.map(convertManeuver),
   };
-  return { route };
+  return { route, points };
+}
+
+/** Returns `{ route }` or `{ errorCode: 'noRoute' }` for each leg. */
+export async function computeLegRoutes(engine, { legs, vehicle, language }) {
+  const requestFields = {
+    ...getCostingFields(vehicle),
+    language: VALHALLA_LOCALES[language],
+  };
+  const routedLegs = [];
+  // One at a time, so that a whole day's legs leave engine threads free for other drivers.
+  for (const [legIndex, leg] of legs.entries()) {
+    const path = await findPath(engine, leg, requestFields);
+    if (path) {
+      routedLegs.push({ legIndex, ...convertPath(path, leg) });
+    }
+  }
+  const shapes = routedLegs.map(({ points }) => points);
+  const restrictionLists = await findEndRestrictions(engine, {
+    shapes,
+    vehicle,
+  });
+
+  const results = legs.map(() => ({ errorCode: 'noRoute' }));
+  routedLegs.forEach(({ legIndex, route }, index) => {
+    results[legIndex] = {
+      route: { ...route, vehicle, restrictions: restrictionLists[index] },
+    };
+  });
+  return results;
 }
 
 /** Returns the driving time of a leg, or null when there is no route. */

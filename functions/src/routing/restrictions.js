@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import min from 'lodash/min';
 import { getCostingFields } from './vehicle';
@@ -9,7 +10,7 @@ function getFirstSegmentMidpoint(points) {
   return { lat: (start.lat + end.lat) / 2, lon: (start.lon + end.lon) / 2 };
 }
 
-function listExceededLimits({ edges }, vehicle) {
+function listExceededLimits({ edges }, { position, vehicle }) {
   const restrictions = (edges ?? []).flatMap(edge => edge.access_restrictions);
   const dimensions = { height: vehicle.heightM, weight: vehicle.weightT };
 
@@ -21,32 +22,38 @@ function listExceededLimits({ edges }, vehicle) {
       .map(restriction => restriction.value)
       .filter(limit => limit < dimension);
     return exceededLimits.length > 0
-      ? [{ type, limit: min(exceededLimits) }]
+      ? [{ position, type, limit: min(exceededLimits) }]
       : [];
   });
 }
 
-/** Returns the limits that a truck exceeds on the first and last street, where Valhalla enforces none. */
-export async function findEndRestrictions(engine, { points, vehicle }) {
-  if (vehicle.profile !== 'truck') {
-    return [];
+/**
+ * Returns, for each list of points in `shapes`, the limits that a truck exceeds on the first and
+ * last street, where Valhalla enforces none. One request for all costs a quarter of one for each.
+ */
+export async function findEndRestrictions(engine, { shapes, vehicle }) {
+  if (vehicle.profile !== 'truck' || shapes.length === 0) {
+    return shapes.map(() => []);
   }
-  const locations = [points, points.toReversed()].map(orderedPoints => ({
-    ...getFirstSegmentMidpoint(orderedPoints),
-    // Valhalla otherwise adds the streets of a nearby junction, or a better connected one.
-    node_snap_tolerance: 0,
-    minimum_reachability: 0,
-  }));
+  const locations = shapes
+    .flatMap(points => [points, points.toReversed()])
+    .map(points => ({
+      ...getFirstSegmentMidpoint(points),
+      // Valhalla otherwise adds the streets of a nearby junction, or a better connected one.
+      node_snap_tolerance: 0,
+      minimum_reachability: 0,
+    }));
   const matches = await engine.locate({
     ...getCostingFields(vehicle),
     locations,
     verbose: true,
   });
 
-  return ['origin', 'destination'].flatMap((position, index) =>
-    listExceededLimits(matches[index], vehicle).map(restriction => ({
-      position,
-      ...restriction,
-    })),
-  );
+  return chunk(matches, 2).map(([originMatch, destinationMatch]) => [
+    ...listExceededLimits(originMatch, { position: 'origin', vehicle }),
+    ...listExceededLimits(destinationMatch, {
+      position: 'destination',
+      vehicle,
+    }),
+  ]);
 }

@@ -8,7 +8,7 @@ import {
 import { AppError } from '../../../src/Domain/errors';
 import { MAX_ROUTE_LEG_COUNT } from '../../../src/Domain/limits';
 import { parseArguments, requireActiveUser } from '../shared/callableGuards';
-import { computeLegRoute } from './legRouting';
+import { computeLegRoutes } from './legRouting';
 import { getRoutingEngine } from './routingEngine';
 import { ROUTING_DATA_DIRECTORY } from './routingSettings';
 import { getVehicle } from './vehicle';
@@ -28,22 +28,14 @@ const argumentsSchema = z.strictObject({
   language: z.enum(['en', 'fr']),
 });
 
-async function routeLegs(user, { legs, language }) {
-  const vehicle = getVehicle(user);
-  const engine = getRoutingEngine(ROUTING_DATA_DIRECTORY.value());
-  const results = [];
-  // One at a time, so that a whole day's legs leave engine threads free for other drivers.
-  for (const leg of legs) {
-    results.push(await computeLegRoute(engine, { leg, vehicle, language }));
-  }
-  return results;
-}
-
 /** Routes each leg for the caller's own vehicle. Stores and logs no position. */
 export async function handleRouteRequest(request) {
   const user = await requireActiveUser(request);
+  const { legs, language } = parseArguments(argumentsSchema, request.data);
   try {
-    return await routeLegs(user, parseArguments(argumentsSchema, request.data));
+    const vehicle = getVehicle(user);
+    const engine = getRoutingEngine(ROUTING_DATA_DIRECTORY.value());
+    return await computeLegRoutes(engine, { legs, vehicle, language });
   } catch (error) {
     if (!(error instanceof AppError)) {
       throw error;
