@@ -1,5 +1,7 @@
+import { isReceiverNeeded } from '../Domain/trackingPolicy';
 import { routeChangesDismissed } from '../Redux/missionsSlice';
 import { selectAccessErrorCode } from '../Redux/sessionSlice';
+import { selectTrackingStatus } from '../Redux/trackingSlice';
 import { createCoalescedTask } from '../Sync/coalescedTask';
 import { createConnectivityMonitor } from '../Sync/connectivityMonitor';
 import { createRequestGate } from '../Sync/requestGate';
@@ -20,7 +22,11 @@ export function createSyncController(scope) {
     runRefresh(routeRefresher.downloadInFull),
   );
   const checkRoute = createCoalescedTask(async () => {
-    if (appState.isActive() && connectivity.canSendRequests()) {
+    // A locked phone that is tracking must learn that its missions or its account are gone.
+    const isInUse =
+      appState.isActive() ||
+      isReceiverNeeded(selectTrackingStatus(scope.getState()));
+    if (isInUse && connectivity.canSendRequests()) {
       await runRefresh(routeRefresher.checkForChanges);
     }
   });

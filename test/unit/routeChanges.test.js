@@ -77,7 +77,7 @@ describe('the periodic check', () => {
     ]);
   });
 
-  test('does not run in the background', async () => {
+  test('does not run in the background while tracking is off', async () => {
     const { services, faults, clock } = await createRouteFixture();
     services.appState.setActive(false);
 
