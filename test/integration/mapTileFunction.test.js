@@ -4,22 +4,26 @@ import { createTileAPI } from '../../src/API/TileAPI';
 
 const DEPOT_TILE = { z: 17, x: 66373, y: 45994 };
 
-function fetchTile(tile) {
-  return fetch(createTileAPI(environment.functionsUrl).getTileUrl(tile));
+async function fetchTile(tile) {
+  const response = await fetch(
+    createTileAPI(environment.functionsUrl).getTileUrl(tile),
+  );
+  const { status, headers } = response;
+  return { status, headers, body: Buffer.from(await response.arrayBuffer()) };
 }
 
 test('serves a 512 px PNG', async () => {
-  const response = await fetchTile(DEPOT_TILE);
+  const { headers, body } = await fetchTile(DEPOT_TILE);
 
-  const image = await loadImage(Buffer.from(await response.arrayBuffer()));
-  expect(response.headers.get('content-type')).toBe('image/png');
+  const image = await loadImage(body);
+  expect(headers.get('content-type')).toBe('image/png');
   expect([image.width, image.height]).toEqual([512, 512]);
 });
 
 test('lets the client cache a tile', async () => {
-  const response = await fetchTile(DEPOT_TILE);
+  const { headers } = await fetchTile(DEPOT_TILE);
 
-  expect(response.headers.get('cache-control')).toBe('public, max-age=86400');
+  expect(headers.get('cache-control')).toBe('public, max-age=86400');
 });
 
 test.each([
