@@ -150,11 +150,12 @@ describe('end', () => {
     expect(isReceiverOn(app)).toBe(true);
   });
 
-  test('stops when the last open mission is deleted', async () => {
+  test('stops when the last open mission is deleted, also on a locked phone', async () => {
     const app = await startTrackedDay();
+    app.services.appState.setActive(false);
 
     app.backend.updateMission(app.missions[0].id, { deleted: true });
-    await app.controllers.sync.refreshRoute();
+    await advanceTime(app, 60_000);
 
     expect(isReceiverOn(app)).toBe(false);
   });

@@ -44,9 +44,15 @@ async function listEmployerRemovals(employerId, nowMs) {
     .collection('employers')
     .doc(employerId)
     .get();
-  const { positionRetentionDays, proofRetentionDays } = retentionSchema.parse(
+  const { data: periods, error } = retentionSchema.safeParse(
     employer.data() ?? {},
   );
+  if (error) {
+    throw new Error(
+      `Retention period is not a positive integer: field=${error.issues[0].path}`,
+    );
+  }
+  const { positionRetentionDays, proofRetentionDays } = periods;
   const queryExpired = (collectionName, retentionDays) =>
     firestore
       .collection(collectionName)
