@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError } from '../../../src/Domain/errors';
 
 // Valhalla lets a height of 0 pass under any bridge, and replaces one out of range by its default.
-const truckSchema = z.object({
+export const truckSchema = z.object({
   profile: z.literal('truck'),
   heightM: z.number().min(1).max(6),
   weightT: z.number().min(0.5).max(100),
