@@ -65,6 +65,12 @@ export const NativeMap = ({
     [routePoints],
   );
 
+  // MapKit reports no region change for the initial region.
+  const handleMapReady = () => {
+    setIsReady(true);
+    onViewChange(targetView);
+  };
+
   const handlePress = ({ nativeEvent }) => {
     if (nativeEvent.action !== 'marker-press') {
       onPress();
@@ -94,7 +100,7 @@ export const NativeMap = ({
       rotateEnabled={false}
       toolbarEnabled={false}
       style={StyleSheet.absoluteFill}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onPanDrag={() => onUserMove()}
       onDoublePress={() => onUserMove()}
       onPress={handlePress}

@@ -59,6 +59,32 @@ test('a vehicle that leaves the route gets a new one and arrives by it', async (
   expect(await phone.showsText('You have arrived')).toBe(true);
 });
 
+test('spreading two fingers on the map loads more detailed tiles', async () => {
+  const { phone } = await startGuidance();
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  const sendTouches = (type, spread) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-spread, spread].map((offset, id) => ({
+        id,
+        x: 195 + offset,
+        y: 300,
+      })),
+    });
+
+  await sendTouches('touchStart', 30);
+  for (const spread of [40, 50, 70, 100, 140]) {
+    await sendTouches('touchMove', spread);
+  }
+
+  await expect(
+    phone.page
+      .locator('img[src*="/getMapTile/17/"]')
+      .first()
+      .waitFor({ state: 'attached' }),
+  ).resolves.toBeUndefined();
+});
+
 test('dragging the map moves it and stops it from following the vehicle', async () => {
   const { phone } = await startGuidance();
   const { mouse } = phone.page;

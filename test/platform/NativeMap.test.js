@@ -55,6 +55,12 @@ test('moves to the target view once the map is ready', () => {
   );
 });
 
+test('reports the first view without waiting for a movement', () => {
+  const { targetView, onViewChange } = renderMap();
+
+  expect(onViewChange).toHaveBeenCalledWith(targetView);
+});
+
 test('reports a region as the view that it came from', () => {
   const { map, onViewChange } = renderMap();
 

@@ -12,6 +12,11 @@ const TRUCK_DRIVER = {
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+const layOutMap = () =>
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 500 } },
+  });
+
 /** Opens guidance from the depot to a mission 1 km north and 500 m east. */
 async function openNavigation({ user, prepareServices } = {}) {
   const app = await renderSignedInApp({
@@ -41,6 +46,43 @@ test('shows the next turn, its distance, the ETA and what remains', async () => 
   expect(
     screen.getByText(`3 min · 1.5 km · ${missions[0].customerName}`),
   ).toBeOnTheScreen();
+});
+
+test('shows no ETA away from the route', async () => {
+  const { services, moveVehicle } = await openNavigation();
+  services.router.setFailureCode('timeout');
+
+  for (const eastM of [100, 200, 300, 400]) {
+    await moveVehicle([eastM, 0]);
+  }
+
+  expect(screen.getByText('Join the route')).toBeOnTheScreen();
+  expect(screen.queryByText('arrival')).not.toBeOnTheScreen();
+});
+
+test('draws the route and the vehicle before any tile has loaded', async () => {
+  await openNavigation();
+
+  layOutMap();
+
+  expect(
+    screen.getByTestId('map-route', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+});
+
+test('uses the native map where there is one', async () => {
+  await openNavigation({
+    prepareServices: ({ views }) =>
+      Object.assign(views, { NativeMap: 'NativeMap' }),
+  });
+
+  layOutMap();
+
+  expect(screen.UNSAFE_getByType('NativeMap').props.markers).toMatchObject([
+    { id: 'destination' },
+    { id: 'vehicle' },
+  ]);
 });
 
 test('Arrived becomes the primary action near the destination', async () => {

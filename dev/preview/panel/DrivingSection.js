@@ -24,7 +24,7 @@ export const DrivingSection = () => {
     <section>
       <h2>Driving</h2>
       <label>
-        Mission number
+        Mission
         <input
           type="number"
           min="1"

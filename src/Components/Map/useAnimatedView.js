@@ -13,6 +13,14 @@ function interpolateView(start, end, fraction) {
   };
 }
 
+function isSameView(first, second) {
+  return (
+    first.center.lat === second.center.lat &&
+    first.center.lon === second.center.lon &&
+    first.zoom === second.zoom
+  );
+}
+
 /** Holds a `{ center, zoom }` view. `moveView` replaces any movement in progress. */
 export const useAnimatedView = initialView => {
   const isMotionReduced = useReducedMotion();
@@ -24,12 +32,14 @@ export const useAnimatedView = initialView => {
   const moveView = useCallback(
     (endView, { durationMs = 0, easing = Easing.linear, onEnd } = {}) => {
       const startView = viewRef.current;
+      const isImmediate =
+        durationMs === 0 || isMotionReduced || isSameView(startView, endView);
       let startMs = null;
 
       const drawFrame = frameMs => {
         startMs ??= frameMs;
         const elapsedMs = frameMs - startMs;
-        const isLastFrame = isMotionReduced || elapsedMs >= durationMs;
+        const isLastFrame = isImmediate || elapsedMs >= durationMs;
         viewRef.current = isLastFrame
           ? endView
           : interpolateView(startView, endView, easing(elapsedMs / durationMs));
@@ -42,7 +52,7 @@ export const useAnimatedView = initialView => {
       };
 
       cancelAnimationFrame(frameIdRef.current);
-      if (durationMs === 0 || isMotionReduced) {
+      if (isImmediate) {
         drawFrame(0);
       } else {
         frameIdRef.current = requestAnimationFrame(drawFrame);
