@@ -1,9 +1,5 @@
 import { buildAccountUpsert } from '../Database/accountTable';
-import {
-  accessRestored,
-  accountUpdated,
-  selectAccount,
-} from '../Redux/sessionSlice';
+import { accountUpdated, selectAccount } from '../Redux/sessionSlice';
 
 export function createAccountController(scope, { sync }) {
   const { accountAPI, appState, authAPI, database } = scope.services;
@@ -28,7 +24,6 @@ export function createAccountController(scope, { sync }) {
     await accountAPI.setPassword(newPassword);
     // The password has changed, so a failure of this request must not be reported.
     await scope.runInBackground(refreshPasswordState);
-    scope.dispatch(accessRestored());
     sync.synchronizeInBackground();
   }
 

@@ -1,4 +1,7 @@
-import { generateEmailAddress } from '../helpers/accountFixtures';
+import {
+  generateEmailAddress,
+  waitForNextAuthSecond,
+} from '../helpers/accountFixtures';
 import { runAdminCommand } from '../helpers/adminCommand';
 import {
   createDriverDay,
@@ -37,6 +40,7 @@ test('a driver created with the command line replaces the e-mailed password and 
   const initialPassword = readPassword(await waitForEmail(email));
   const phone = await openPhone();
   await phone.signIn({ email, password: initialPassword });
+  await waitForNextAuthSecond({ email });
 
   await phone.pressButton('Choose a password');
   await fillPasswordChange(phone, {

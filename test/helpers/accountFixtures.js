@@ -24,8 +24,8 @@ export function getUserReference(user) {
   return connectAdminApp().firestore.collection('users').doc(user.id);
 }
 
-export function fetchAuthUser(user) {
-  return connectAdminApp().auth.getUser(user.id);
+export function fetchAuthUser({ email }) {
+  return connectAdminApp().auth.getUserByEmail(email);
 }
 
 /** Returns the claims of a new session, or rejects with Auth's error. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../Components/ActionBar';
 import { Button } from '../../Components/Button';
@@ -16,6 +16,7 @@ export const ForgotPasswordForm = ({ initialEmail, onSent }) => {
   const { account } = useControllers();
   const [email, setEmail] = useState(initialEmail);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const scrollRef = useRef(null);
   const validEmail = emailSchema.safeParse(email).data;
 
   const requestReset = useAsyncAction(
@@ -33,9 +34,13 @@ export const ForgotPasswordForm = ({ initialEmail, onSent }) => {
     }
   };
 
+  // The keyboard shrinks the scroll view, which would hide the field below the illustration.
+  const scrollToField = () =>
+    scrollRef.current?.scrollToEnd({ animated: false });
+
   return (
     <>
-      <ScreenContent>
+      <ScreenContent ref={scrollRef} onLayout={scrollToField}>
         <EmptyState
           icon="lock-reset"
           title={t('forgotPassword.formTitle')}
