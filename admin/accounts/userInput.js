@@ -1,12 +1,11 @@
 import moment from 'moment';
 import { z } from 'zod';
+import { truckSchema } from '../../functions/src/routing/vehicle';
 import { emailSchema } from '../../src/Domain/credentials';
 import { documentIdSchema } from '../../src/Domain/documentSchemas';
 
 const MAX_TEXT_LENGTH = 200;
 const MAX_USER_ID_LENGTH = 128;
-const MAX_TRUCK_HEIGHT_M = 10;
-const MAX_TRUCK_WEIGHT_T = 100;
 
 // A spreadsheet may append midnight to a date.
 const DATE_FORMATS = [
@@ -52,13 +51,12 @@ function createChoiceSchema(choices) {
     .pipe(z.enum(choices, `expected ${choices.join(' or ')}`));
 }
 
-function createMeasureSchema(maxValue, unitName) {
-  const message = `expected a number of ${unitName} above 0 and at most ${maxValue}, such as 3,5`;
+function createMeasureSchema(numberSchema) {
   return z
     .string()
-    .regex(/^\d+([.,]\d+)?$/, message)
+    .regex(/^\d+([.,]\d+)?(e[+-]\d+)?$/i, 'expected a number such as 3,5')
     .transform(text => Number(text.replace(',', '.')))
-    .pipe(z.number().positive(message).max(maxValue, message));
+    .pipe(numberSchema);
 }
 
 const userInputSchema = z.object({
@@ -73,8 +71,8 @@ const userInputSchema = z.object({
     .default(null),
   badgeValidUntil: dateSchema.default(null),
   vehicleProfile: createChoiceSchema(['car', 'truck']).default('car'),
-  truckHeightM: createMeasureSchema(MAX_TRUCK_HEIGHT_M, 'metres').default(null),
-  truckWeightT: createMeasureSchema(MAX_TRUCK_WEIGHT_T, 'tonnes').default(null),
+  truckHeightM: createMeasureSchema(truckSchema.shape.heightM).default(null),
+  truckWeightT: createMeasureSchema(truckSchema.shape.weightT).default(null),
 });
 
 export const USER_FIELD_NAMES = Object.keys(userInputSchema.shape);
