@@ -39,13 +39,14 @@ export const useQueueContents = () => {
 export const useIsItemSending = itemId =>
   useSelector(state => selectSendingItemIds(state).includes(itemId));
 
-/** "Retry now", with a toast when the phone is still offline. */
+/** "Retry now", with a toast when work is left and the phone is still offline. */
 export const useRetryAction = () => {
   const { sync } = useControllers();
   const store = useStore();
   return useAsyncAction(async () => {
     await sync.retryNow();
-    if (!selectIsOnline(store.getState())) {
+    const state = store.getState();
+    if (!selectIsOnline(state) && selectPendingCount(state) > 0) {
       throw new AppError('offline', 'Backend is unreachable after a retry');
     }
   });

@@ -78,6 +78,7 @@ export const QueueItemRow = ({ item, isOnline, nowMs }) => {
   const cause =
     item.errorCode &&
     t([`syncQueue.causes.${item.errorCode}`, 'syncQueue.causes.unexpected']);
+  const showsCause = cause && !isError && !isSending;
   const advice = t(
     isItemRefused(item) ? 'syncQueue.advice.report' : 'syncQueue.advice.retry',
   );
@@ -87,7 +88,7 @@ export const QueueItemRow = ({ item, isOnline, nowMs }) => {
       <ListRow
         {...getItemAppearance(t, item)}
         tone={isError ? 'danger' : 'accent'}
-        subtitle={cause && !isError ? `${details}\n${cause}` : details}
+        subtitle={showsCause ? `${details}\n${cause}` : details}
       />
       {isError && (
         <Banner

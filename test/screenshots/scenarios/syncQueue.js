@@ -45,6 +45,7 @@ export async function captureDrain({ phone, capture }) {
   await goBack(phone);
   await openMission(phone, missions[0]);
   await recordVoiceNote(phone);
+  // A minute later, tracking records another position.
   await phone.setControls({ clockOffsetMs: 60_000 });
   await phone.pressButton(t('sync.offlinePending', { count: 4 }));
   await phone.showsText(t('syncQueue.offlineMessage'));
