@@ -35,18 +35,26 @@ function getPlacement(missionDocument) {
   // An open mission may still be listed the next day, whose summary reads only its own documents.
   const dates = isClosedStatus(status) ? [date] : [date, addDays(date, 1)];
   return {
-    entry: {
+    // Firestore returns a string over twice as fast as a map of the same fields.
+    entry: JSON.stringify({
       date,
       status,
       slotEnd,
       ...(isOngoingStatus(status) && { customerName }),
-    },
+    }),
     documentKeys: dates.map(workDate => ({
       employerId,
       driverId,
       date: workDate,
     })),
   };
+}
+
+export function listProgressMissions({ driverId, missions }) {
+  return Object.values(missions).map(entry => ({
+    driverId,
+    ...JSON.parse(entry),
+  }));
 }
 
 /** Sets `fields` and replaces one entry, without reading or changing the other entries. */

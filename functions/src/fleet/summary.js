@@ -5,6 +5,7 @@ import { buildFleetSummary } from '../../../src/Domain/fleetSummary';
 import { getWorkDate } from '../../../src/Domain/workDay';
 import { requireActiveUser } from '../shared/callableGuards';
 import { fetchEmployer } from '../shared/employers';
+import { listProgressMissions } from './driverProgress';
 
 const driverSchema = userSchema.pick({
   id: true,
@@ -14,10 +15,6 @@ const driverSchema = userSchema.pick({
 
 async function fetchDocuments(query) {
   return (await query.get()).docs.map(readSnapshot);
-}
-
-function listProgressMissions({ driverId, missions }) {
-  return Object.values(missions).map(entry => ({ ...entry, driverId }));
 }
 
 /** Reads the employer and three documents per driver, however many missions there are. */
