@@ -139,7 +139,10 @@ export function createFleetAPI(client) {
         records.formResponses,
         formResponseSchema,
       ),
-      expectedItems: parseValidDocuments(itemDocuments, expectedItemSchema),
+      expectedItems: sortBy(
+        parseValidDocuments(itemDocuments, expectedItemSchema),
+        'extra',
+      ),
     };
   }
 

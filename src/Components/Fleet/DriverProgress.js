@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
-  name: { flexGrow: 1, flexBasis: '55%' },
+  name: { flexGrow: 1, flexBasis: '45%' },
   figures: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   activity: { flexDirection: 'row', gap: 4 },
   icon: { marginTop: 2 },

@@ -10,21 +10,23 @@ import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 // Like MissionPin, these keep their colours in both themes.
 
 const PinText = props => (
-  <AppText variant="secondaryStrong" allowFontScaling={false} {...props} />
+  <AppText
+    variant="secondaryStrong"
+    color="onPrimary"
+    allowFontScaling={false}
+    {...props}
+  />
 );
 
-export const DriverPin = ({ displayName, isStale }) => {
-  const color = isStale ? 'ink' : 'onPrimary';
-  return (
-    <View style={[styles.driver, isStale && styles.staleDriver]}>
-      {displayName ? (
-        <PinText color={color}>{getInitials(displayName)}</PinText>
-      ) : (
-        <Icon name="account" size={20} color={color} />
-      )}
-    </View>
-  );
-};
+export const DriverPin = ({ displayName, isStale }) => (
+  <View style={[styles.driver, isStale && styles.staleDriver]}>
+    {displayName ? (
+      <PinText>{getInitials(displayName)}</PinText>
+    ) : (
+      <Icon name="account" size={20} color="onPrimary" />
+    )}
+  </View>
+);
 
 /** Points at its position from above, which leaves the pin of the mission there in view. */
 export const SelectedDriverPin = props => (
@@ -39,7 +41,7 @@ export const SelectedDriverPin = props => (
 export const ClusterPin = ({ driverCount }) => (
   <View style={[styles.driver, styles.cluster]}>
     <Icon name="account-multiple" size={16} color="onPrimary" />
-    <PinText color="onPrimary">{driverCount}</PinText>
+    <PinText>{driverCount}</PinText>
   </View>
 );
 
@@ -80,13 +82,7 @@ const styles = StyleSheet.create({
     backgroundColor: lightColors.ink,
     boxShadow: MAP_SHADOW,
   },
-  staleDriver: {
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: lightColors.neutral,
-    backgroundColor: lightColors.neutralFill,
-    opacity: 0.8,
-  },
+  staleDriver: { opacity: 0.6 },
   cluster: { flexDirection: 'row', gap: 3, paddingHorizontal: 8 },
   dot: {
     width: 14,

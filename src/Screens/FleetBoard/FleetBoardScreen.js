@@ -90,7 +90,9 @@ export const FleetBoardScreen = ({ navigation }) => {
           )
         }
         ListEmptyComponent={
-          <View style={styles.placeholder}>
+          <View
+            style={counts?.total === 0 ? styles.emptyDay : styles.placeholder}
+          >
             <FleetListPlaceholder summary={summary} isSearching={isSearching} />
           </View>
         }
@@ -102,5 +104,6 @@ export const FleetBoardScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginVertical: 12 },
   list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  emptyDay: { paddingTop: '12%' },
   placeholder: { paddingTop: SCREEN_MARGIN },
 });

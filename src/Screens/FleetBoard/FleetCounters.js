@@ -85,9 +85,11 @@ const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flex: 1,
     paddingLeft: 12,
-    paddingRight: 6,
+    paddingRight: 4,
     paddingVertical: 10,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.onHeaderFill,
     backgroundColor: colors.card,
   },
   pills: { minHeight: MIN_TARGET_SIZE, marginBottom: -10 },

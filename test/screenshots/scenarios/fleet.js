@@ -82,14 +82,19 @@ export async function captureEmptyFleet({ phone, capture }) {
   await phone.showsText(t('fleet.emptyMessage'));
   await capture('fleet-board-empty');
 
+  await phone.openTab('DriverMap');
+  await phone.showsText(t('fleet.map.noPositionsTitle'));
+  await capture('driver-map-empty');
+}
+
+export async function captureEmptyLists({ phone, capture }) {
+  const { t } = phone;
+  const { manager } = await createFleet([{ route: { missionCount: 1 } }]);
+  await phone.signIn(manager);
   await getCounter(phone, 'delayed').click();
   await phone.showsText(t('fleet.counters.delayed.emptyTitle'));
   await capture('fleet-board-filtered-empty');
   await goBack(phone);
-
-  await phone.openTab('DriverMap');
-  await capture('driver-map-empty');
-  await phone.openTab('FleetBoard');
 
   await phone.setControls({ isAirplaneMode: true });
   await getCounter(phone, 'completed').click();
