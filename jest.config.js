@@ -32,6 +32,9 @@ function createNodeProject(name) {
     testEnvironment: 'node',
     roots: [`<rootDir>/test/${name}`],
     testMatch: ['**/*.test.js'],
+    transform: {
+      '\\.(m?js|tsx?)$': '<rootDir>/test/sharedBabelTransformer.js',
+    },
     transformIgnorePatterns: [createIgnorePattern(UNTRANSPILED_PACKAGES)],
     setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpTeardown.js'],
   };
@@ -62,7 +65,7 @@ function createPlatformProject(platform) {
     ...project,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    testMatch: ['**/+([a-zA-Z]).test.js', `**/*.${platform}.test.js`],
+    testMatch: ['**/+([a-zA-Z0-9_-]).test.js', `**/*.${platform}.test.js`],
     setupFilesAfterEnv: [
       ...project.setupFilesAfterEnv,
       '<rootDir>/test/platform/fakes/setUpPlatform.js',

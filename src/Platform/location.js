@@ -1,6 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import { AppError } from '../Domain/errors';
 
 // No option of the library expresses "30 s or 100 m", so every fix is delivered.
 const WATCH_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
@@ -53,10 +52,7 @@ export function createLocation({ clock }) {
       clock.clearTimeout(restartTimerId);
       restartTimerId = clock.setTimeout(restartWatch, RESTART_DELAY_MS);
     }
-    const error = new AppError(
-      'locationUnavailable',
-      `Location watch failed: code=${code}`,
-    );
+    const error = new Error(`Location watch failed: code=${code}`);
     [...watchers].forEach(({ onError }) => onError?.(error));
   }
 

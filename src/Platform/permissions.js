@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import {
+  checkLocationAccuracy,
   checkMultiple,
   checkNotifications,
   openSettings,
@@ -11,6 +12,7 @@ import {
 } from 'react-native-permissions';
 
 const BACKGROUND_LOCATION_API_LEVEL = 29;
+const LOCATION_PERMISSION_NAMES = ['location', 'backgroundLocation'];
 
 function getSystemPermissions(permissionName) {
   const { ANDROID, IOS } = PERMISSIONS;
@@ -54,11 +56,21 @@ async function listResults(permissionName, { shouldPrompt }) {
   return [(await getResponse()).status];
 }
 
+/** iOS grants location with "Precise Location" off, but its fixes are then kilometres wide. */
+async function isApproximateOnly(permissionName) {
+  return (
+    Platform.OS === 'ios' &&
+    LOCATION_PERMISSION_NAMES.includes(permissionName) &&
+    (await checkLocationAccuracy()) === 'reduced'
+  );
+}
+
 async function getStatus(permissionName, options) {
   const results = await listResults(permissionName, options);
-  return results.every(result => result === RESULTS.GRANTED)
-    ? 'granted'
-    : 'denied';
+  const isGranted =
+    results.every(result => result === RESULTS.GRANTED) &&
+    !(await isApproximateOnly(permissionName));
+  return isGranted ? 'granted' : 'denied';
 }
 
 export function createPermissions() {

@@ -47,6 +47,19 @@ async function hasEngine() {
   }
 }
 
+async function replaceSentence(text) {
+  // The engine queues sentences, and a queued instruction would come after its turn.
+  await Tts.stop();
+  try {
+    await Tts.speak(text, {});
+  } catch (error) {
+    // Android refuses the audio focus during a call, when silence is the right result.
+    if (error.code !== 'request_focus_failed') {
+      throw error;
+    }
+  }
+}
+
 export function createSpeech() {
   // In order, so that `stop` also cancels a sentence whose voice is still being selected.
   const runSerially = pLimit(1);
@@ -60,9 +73,7 @@ export function createSpeech() {
       }
       selectedLanguage = language;
     }
-    // The engine queues sentences, and a queued instruction would come after its turn.
-    await Tts.stop();
-    await Tts.speak(text, {});
+    await replaceSentence(text);
   }
 
   async function stop() {
