@@ -24,7 +24,7 @@ export function createAccountController(scope, { sync }) {
     await accountAPI.setPassword(newPassword);
     // The password has changed, so a failure of this request must not be reported.
     await scope.runInBackground(refreshPasswordState);
-    sync.synchronizeInBackground();
+    scope.runInBackground(sync.refreshRoute);
   }
 
   // The password may have changed outside the app, through a reset link.
