@@ -2,10 +2,16 @@ import { getFirestore } from 'firebase-admin/firestore';
 import omit from 'lodash/omit';
 import { z } from 'zod';
 import { employerSchema } from '../../src/Domain/documentSchemas';
+import { isKnownTimeZone } from '../../src/Domain/zonedTime';
 import { createOptionError } from './optionError';
 
 const employerInputSchema = employerSchema.extend({
   name: z.string().trim().min(1, 'a value is required'),
+  timeZone: z
+    .string()
+    .refine(isKnownTimeZone, 'expected a name such as Europe/Paris')
+    .optional()
+    .pipe(employerSchema.shape.timeZone),
 });
 
 function getEmployerCollection() {
