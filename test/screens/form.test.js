@@ -15,6 +15,13 @@ const WEIGHT_FIELD = {
   required: true,
 };
 
+const SEAL_FIELD = {
+  key: 'seal',
+  label: 'Seal',
+  type: 'photo',
+  required: true,
+};
+
 function renderForm(fields, options) {
   const formTemplate = { name: 'Check', version: 1, fields };
   return renderProofScreen('Form', { formTemplate, ...options });
@@ -56,6 +63,16 @@ test('shows a field error for "12,.,3" and submits nothing', async () => {
 
   expect(screen.getByText(/Enter one number/)).toBeOnTheScreen();
   expect(listSentValues(backend)).toEqual([]);
+});
+
+test('clears a field error as soon as the answer is valid', async () => {
+  await renderForm([WEIGHT_FIELD]);
+  await pressText('Submit form');
+  expect(screen.getByText(/Enter a number/)).toBeOnTheScreen();
+
+  await typeText('Weight', '12');
+
+  expect(screen.queryByText(/Enter a number/)).toBeNull();
 });
 
 test('restores the draft when the form is opened again', async () => {
@@ -129,17 +146,26 @@ test('keeps every answer whatever the field keys', async () => {
   );
 });
 
+test('saves a photo taken for a field in the draft', async () => {
+  await renderForm([SEAL_FIELD]);
+  await pressText('Take a photo');
+  await pressLabel('Take the photo');
+  await pressText('Keep');
+
+  await pressLabel('Back');
+  await pressTile('Form');
+
+  expect(screen.getByText('Change photo')).toBeOnTheScreen();
+});
+
 test('answers a photo field with an earlier photo of the mission', async () => {
-  const { backend } = await renderForm(
-    [{ key: 'seal', label: 'Seal', type: 'photo', required: true }],
-    {
-      prepare: ({ controllers, missions, services }) =>
-        controllers.attachments.addPhoto({
-          missionId: missions[0].id,
-          uri: services.files.createCapture(),
-        }),
-    },
-  );
+  const { backend } = await renderForm([SEAL_FIELD], {
+    prepare: ({ controllers, missions, services }) =>
+      controllers.attachments.addPhoto({
+        missionId: missions[0].id,
+        uri: services.files.createCapture(),
+      }),
+  });
   await pressText('Use a mission photo');
   await pressLabel(/^Photo 1,/);
 

@@ -58,6 +58,23 @@ describe('photo', () => {
     expect(listUploadedContents(backend)).toEqual(['isFlashOn=true']);
   });
 
+  test.each([
+    ['Save', 1],
+    ['Discard', 0],
+  ])(
+    'Close during the review, then %s, leaves with %d photo',
+    async (choice, photoCount) => {
+      const { backend } = await renderProofScreen('Photo');
+      await pressLabel('Take the photo');
+
+      await pressLabel('Close');
+      await pressText(choice);
+
+      expect(screen.getByText('Mission 1')).toBeOnTheScreen();
+      expect(backend.listDocuments('attachments')).toHaveLength(photoCount);
+    },
+  );
+
   test('explains why there is no 21st photo', async () => {
     await renderProofScreen('Photo', { prepare: app => addPhotos(app, 20) });
 

@@ -49,8 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: 4,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: 100 },
 });

@@ -4,7 +4,13 @@ import { Button } from '../Button';
 import { BUTTON_WIDTHS, ButtonRow } from '../ButtonRow';
 
 /** Asks what to do with an unsaved proof of `kind`. `leaveGuard` comes from `useLeaveGuard`. */
-export const UnsavedProofSheet = ({ kind, leaveGuard, onSave, onDiscard }) => {
+export const UnsavedProofSheet = ({
+  kind,
+  saveTitle,
+  leaveGuard,
+  onSave,
+  onDiscard,
+}) => {
   const { t } = useTranslation();
 
   const handleSave = () => {
@@ -34,7 +40,7 @@ export const UnsavedProofSheet = ({ kind, leaveGuard, onSave, onDiscard }) => {
               onPress={handleDiscard}
             />
             <Button
-              title={t('common.save')}
+              title={saveTitle ?? t('common.save')}
               style={BUTTON_WIDTHS.wide}
               onPress={handleSave}
             />

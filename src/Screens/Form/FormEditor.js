@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -11,32 +11,25 @@ import { FieldError } from '../../Components/FieldError';
 import { UnsavedProofSheet } from '../../Components/Proofs/UnsavedProofSheet';
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
-import {
-  listFormFields,
-  parseFormInputs,
-  readFieldInput,
-} from '../../Domain/formFields';
+import { listFormFields, parseFormInputs } from '../../Domain/formFields';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { useLeaveGuard } from '../../Hooks/useLeaveGuard';
 import { useControllers } from '../../Hooks/useRuntime';
 import { SCREEN_MARGIN } from '../../Themes/metrics';
-import { getFieldName, getInputsByKey } from './fieldNames';
 import { createFieldScroller } from './fieldScroller';
 import { FormField } from './FormField';
 import { FormProgress } from './FormProgress';
+import {
+  buildDefaultValues,
+  createResolver,
+  getFieldName,
+  getInputsByKey,
+} from './formValues';
 import { useDraftSaving } from './useDraftSaving';
 
-function buildDefaultValues({ fields, draftInputs, response, formatNumber }) {
-  const readInput = field => {
-    const input = readFieldInput(field, draftInputs ?? response?.values ?? {});
-    const isStoredNumber = field.type === 'number' && input && !draftInputs;
-    return isStoredNumber ? formatNumber(input) : input;
-  };
-  return Object.fromEntries(
-    fields.map((field, index) => [getFieldName(index), readInput(field)]),
-  );
-}
+/** More than a screen holds. The other fields mount after the first paint. */
+const INITIAL_FIELD_COUNT = 10;
 
 /** Starts from `draftInputs`, else from `response`, which it then corrects, else empty. */
 export const FormEditor = ({
@@ -53,11 +46,19 @@ export const FormEditor = ({
   const isAnimated = !useReducedMotion();
 
   const [fields] = useState(() => listFormFields(template));
+  const mountedFieldCount = useDeferredValue(
+    fields.length,
+    INITIAL_FIELD_COUNT,
+  );
   const [fieldScroller] = useState(() => createFieldScroller({ isAnimated }));
   const [defaultValues] = useState(() =>
     buildDefaultValues({ fields, draftInputs, response, formatNumber }),
   );
-  const form = useForm({ defaultValues, shouldFocusError: false });
+  const form = useForm({
+    defaultValues,
+    resolver: createResolver(fields),
+    shouldFocusError: false,
+  });
   const { control, getValues, handleSubmit, setValue } = form;
   const hasDraft = draftInputs !== null;
   const draft = useDraftSaving({ missionId, fields, form, hasDraft });
@@ -119,7 +120,7 @@ export const FormEditor = ({
             control={control}
             isDraftSaved={draft.isSaved}
           />
-          {fields.map((field, index) => (
+          {fields.slice(0, mountedFieldCount).map((field, index) => (
             <FormField
               key={field.key}
               field={field}

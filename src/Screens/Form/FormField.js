@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Banner } from '../../Components/Banner';
-import {
-  findInputError,
-  isFieldRequired,
-  isFieldSupported,
-} from '../../Domain/formFields';
+import { isFieldRequired, isFieldSupported } from '../../Domain/formFields';
 import {
   MultiChoiceInput,
   SingleChoiceInput,
@@ -31,19 +27,10 @@ const INPUTS_BY_TYPE = {
 /** It subscribes to its own input, so typing renders no other field. */
 export const FormField = memo(({ field, name, control, fieldScroller }) => {
   const { t } = useTranslation();
-
-  const validateInput = input => {
-    const errorType = findInputError(field, input);
-    if (errorType === 'required') {
-      return t(`form.requiredError.${field.type}`);
-    }
-    return errorType ? t(`form.${errorType}`) : true;
-  };
-  const { field: controller, fieldState } = useController({
-    name,
-    control,
-    rules: { validate: validateInput },
-  });
+  const { field: controller, fieldState } = useController({ name, control });
+  const errorType = fieldState.error?.type;
+  const errorKey =
+    errorType === 'required' ? `requiredError.${field.type}` : errorType;
 
   const Input = isFieldSupported(field) && INPUTS_BY_TYPE[field.type];
   return (
@@ -64,7 +51,7 @@ export const FormField = memo(({ field, name, control, fieldScroller }) => {
         <Input
           field={field}
           input={controller.value}
-          error={fieldState.error?.message}
+          error={errorType && t(`form.${errorKey}`)}
           onChange={controller.onChange}
           onFocus={() => fieldScroller.reportFocus(name)}
           onBlur={() => fieldScroller.reportBlur(name)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Icon } from '../../Components/Icon';
 import { findInputError, isFieldRequired } from '../../Domain/formFields';
-import { getFieldName } from './fieldNames';
+import { getFieldName } from './formValues';
 
 export const FormProgress = ({ fields, control, isDraftSaved }) => {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ export function createFieldScroller({ isAnimated }) {
   let scrollOffset = 0;
   let viewportHeight = 0;
   let focusedName = null;
+  let pendingTargetName = null;
 
   function measureField(name, onMeasure) {
     viewsByName
@@ -34,6 +35,13 @@ export function createFieldScroller({ isAnimated }) {
     });
   }
 
+  /** When the field is not mounted yet, the scroll happens once it is. */
+  function scrollToField(name) {
+    focusedName = null;
+    pendingTargetName = viewsByName.has(name) ? null : name;
+    measureField(name, ({ top }) => scrollToOffset(top));
+  }
+
   return {
     contentRef,
     scrollViewProps: {
@@ -46,7 +54,13 @@ export function createFieldScroller({ isAnimated }) {
         viewportHeight = nativeEvent.layout.height;
         revealFocusedField();
       },
-      onContentSizeChange: revealFocusedField,
+      onContentSizeChange() {
+        if (pendingTargetName) {
+          scrollToField(pendingTargetName);
+        } else {
+          revealFocusedField();
+        }
+      },
     },
     registerField(name, view) {
       viewsByName.set(name, view);
@@ -60,9 +74,6 @@ export function createFieldScroller({ isAnimated }) {
         focusedName = null;
       }
     },
-    scrollToField(name) {
-      focusedName = null;
-      measureField(name, ({ top }) => scrollToOffset(top));
-    },
+    scrollToField,
   };
 }

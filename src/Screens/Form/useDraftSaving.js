@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { getErrorCode } from '../../Domain/errors';
 import { useControllers } from '../../Hooks/useRuntime';
-import { getInputsByKey } from './fieldNames';
+import { getInputsByKey } from './formValues';
 
 /** Saves the draft on each change of `form`. `errorCode` is set while the last change is unsaved. */
 export const useDraftSaving = ({ missionId, fields, form, hasDraft }) => {

@@ -23,7 +23,7 @@ import { ThumbnailTray } from './ThumbnailTray';
 import { usePhotoLimit } from './usePhotoLimit';
 
 /** The viewfinder, and the review of each capture. With `formField`, one photo goes back to the form. */
-export const PhotoScreen = ({ route }) => {
+export const PhotoScreen = ({ navigation, route }) => {
   const { missionId, formField } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -39,7 +39,6 @@ export const PhotoScreen = ({ route }) => {
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [captureUri, setCaptureUri] = useState(null);
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const leaveGuard = useLeaveGuard(captureUri !== null);
 
   const handleUnavailable = useCallback(() => setIsUnavailable(true), []);
 
@@ -47,6 +46,9 @@ export const PhotoScreen = ({ route }) => {
     const { uri } = await cameraRef.current.capturePhoto({ isFlashOn });
     setCaptureUri(uri);
   });
+  const leaveGuard = useLeaveGuard(
+    capturePhoto.isRunning || captureUri !== null,
+  );
 
   const keepPhoto = useAsyncAction(async ({ leavesScreen }) => {
     const photo = await attachments.addPhoto({
@@ -151,7 +153,7 @@ export const PhotoScreen = ({ route }) => {
             canCapture={hasPermission && !isAtLimit && !capturePhoto.isRunning}
             onToggleFlash={() => setIsFlashOn(!isFlashOn)}
             onCapture={capturePhoto.run}
-            onDone={() => leaveGuard.leaveScreen()}
+            onDone={() => navigation.goBack()}
           />
         </>
       )}

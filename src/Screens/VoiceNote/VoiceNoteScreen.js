@@ -72,7 +72,7 @@ export const VoiceNoteScreen = ({ route }) => {
             />
             <Button
               icon="check"
-              title={t(isInReview ? 'common.save' : 'common.done')}
+              title={t(isInReview ? 'voice.save' : 'common.done')}
               isLoading={note.isSaving}
               style={BUTTON_WIDTHS.wide}
               onPress={isInReview ? saveAndLeave : leaveScreen}
@@ -90,6 +90,7 @@ export const VoiceNoteScreen = ({ route }) => {
       {isInReview && (
         <UnsavedProofSheet
           kind="voice"
+          saveTitle={t('voice.save')}
           leaveGuard={leaveGuard}
           onSave={saveAndLeave}
           onDiscard={note.resetNote}

@@ -82,11 +82,11 @@ export async function recordVoiceNote(phone) {
   await openTile(phone, 'voiceNote');
   await startRecording(phone);
   await phone.pressButton(phone.t('voice.stopRecording'));
-  await phone.pressButton(phone.t('common.save'));
+  await phone.pressButton(phone.t('voice.save'));
   await waitForMissionDetail(phone);
 }
 
-export function chooseOption(phone, label) {
+function chooseOption(phone, label) {
   return phone.getText(label).click();
 }
 
@@ -111,4 +111,11 @@ export async function serveBadgePhoto({ page }) {
     route.fulfill({ contentType: 'image/svg+xml', body: PORTRAIT_SVG }),
   );
   return BADGE_PHOTO_URL;
+}
+
+export function scrollToText(phone, text) {
+  return phone.getText(text).evaluate(element => {
+    element.style.scrollMarginTop = '16px';
+    element.scrollIntoView();
+  });
 }

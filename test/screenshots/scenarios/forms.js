@@ -1,6 +1,6 @@
 import { SERVICE_REPORT_TEMPLATE } from '../../../dev/seed/formTemplates';
 import { goBack, openMission, openTile } from '../../e2e/pages/missionPages';
-import { fillServiceReport } from '../../e2e/pages/proofPages';
+import { fillServiceReport, scrollToText } from '../../e2e/pages/proofPages';
 import { createDriverDay } from '../../helpers/emulatorFixtures';
 
 async function openForm(phone, dayOptions) {
@@ -9,13 +9,6 @@ async function openForm(phone, dayOptions) {
   await openMission(phone, missions[0]);
   await openTile(phone, 'form');
   return missions;
-}
-
-function scrollToText(phone, text) {
-  return phone.getText(text).evaluate(element => {
-    element.style.scrollMarginTop = '16px';
-    element.scrollIntoView();
-  });
 }
 
 export async function captureForm({ phone, capture }) {

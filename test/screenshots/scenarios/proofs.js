@@ -4,6 +4,7 @@ import {
   drawSignature,
   keepNewPhoto,
   recordVoiceNote,
+  scrollToText,
   signForDelivery,
   startRecording,
   takePhoto,
@@ -34,8 +35,10 @@ export async function capturePhoto({ phone, capture }) {
   await keepNewPhoto(phone);
   await keepNewPhoto(phone);
   await phone.pressButton(t('photo.capture'));
+  await phone.showsText(t('photo.keep'));
   await capture('photo-review');
   await phone.pressButton(t('photo.keep'));
+  await phone.getField('Photo 3').waitFor();
   await capture('photo-viewfinder');
 
   await phone.pressButton(/^Photo 2,/);
@@ -45,6 +48,7 @@ export async function capturePhoto({ phone, capture }) {
   for (let photoCount = 3; photoCount < MAX_PHOTO_COUNT; photoCount += 1) {
     await keepNewPhoto(phone);
   }
+  await phone.showsText(t('errors.photoLimitReached'));
   await capture('photo-limit-reached');
   await phone.pressButton(t('common.done'));
 
@@ -106,10 +110,8 @@ export async function captureMissionProofs({ phone, capture }) {
   await takePhoto(phone);
   await recordVoiceNote(phone);
 
-  const scrollToText = text =>
-    phone.getText(text).evaluate(element => element.scrollIntoView());
-  await scrollToText(phone.t('proofs.title'));
+  await scrollToText(phone, phone.t('proofs.title'));
   await capture('mission-with-proofs');
-  await scrollToText('0:00');
+  await scrollToText(phone, '0:00');
   await capture('mission-with-voice-note');
 }
