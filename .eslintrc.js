@@ -99,6 +99,7 @@ module.exports = {
     {
       files: [
         'dev/preview*.js',
+        'benchmark/screensBenchmark.js',
         '{dev/preview,test/e2e,test/screenshots}/**/*.js',
       ],
       env: { browser: true },

@@ -8,6 +8,8 @@ async function startPreview() {
   const services = await createPreviewServices();
   startDrivingSimulator(services);
   AppRegistry.registerComponent(appName, () => App);
+  // The screens benchmark measures start-up from this mark.
+  performance.mark('appStart');
   AppRegistry.runApplication(appName, {
     initialProps: { services },
     rootTag: document.getElementById('root'),

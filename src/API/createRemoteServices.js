@@ -28,7 +28,7 @@ export function createRemoteServices({ firebase, functionsUrl, files, clock }) {
     accountAPI: createAccountAPI(client),
     fleetAPI: createFleetAPI(client),
     tileAPI: createTileAPI(functionsUrl),
-    trackingLinkAPI: createTrackingLinkAPI(client, functionsUrl),
+    trackingLinkAPI: createTrackingLinkAPI(client),
     router: createRouter(client),
     mediaStore: createMediaStore({ client, files, clock }),
   };

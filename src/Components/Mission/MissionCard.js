@@ -8,38 +8,42 @@ import { Touchable } from '../Touchable';
 import { MissionSchedule } from './MissionSchedule';
 
 /** Memoised: keep `onPress` stable. It receives the mission's id. `caption` is an extra line. */
-export const MissionCard = memo(
-  ({ mission, isLate, isCurrent = false, caption, onPress }) => {
-    const styles = useStyles();
-    return (
-      <Touchable testID="mission-card" onPress={() => onPress(mission.id)}>
-        <Card style={[styles.card, isCurrent && styles.currentCard]}>
-          <View style={[styles.sequence, isCurrent && styles.currentSequence]}>
-            <AppText
-              variant="label"
-              color={isCurrent ? 'onPrimary' : 'neutral'}
-              maxFontSizeMultiplier={1.2}
-            >
-              {mission.sequence}
+export const MissionCard = memo(function MissionCard({
+  mission,
+  isLate,
+  isCurrent = false,
+  caption,
+  onPress,
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable testID="mission-card" onPress={() => onPress(mission.id)}>
+      <Card style={[styles.card, isCurrent && styles.currentCard]}>
+        <View style={[styles.sequence, isCurrent && styles.currentSequence]}>
+          <AppText
+            variant="label"
+            color={isCurrent ? 'onPrimary' : 'neutral'}
+            maxFontSizeMultiplier={1.2}
+          >
+            {mission.sequence}
+          </AppText>
+        </View>
+        <View style={styles.text}>
+          <AppText variant="emphasis">{mission.customerName}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {mission.address}
+          </AppText>
+          {caption && (
+            <AppText variant="secondaryStrong" color="textSecondary">
+              {caption}
             </AppText>
-          </View>
-          <View style={styles.text}>
-            <AppText variant="emphasis">{mission.customerName}</AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {mission.address}
-            </AppText>
-            {caption && (
-              <AppText variant="secondaryStrong" color="textSecondary">
-                {caption}
-              </AppText>
-            )}
-            <MissionSchedule mission={mission} isLate={isLate} />
-          </View>
-        </Card>
-      </Touchable>
-    );
-  },
-);
+          )}
+          <MissionSchedule mission={mission} isLate={isLate} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
