@@ -1,7 +1,10 @@
 import attempt from 'lodash/attempt';
 import pick from 'lodash/pick';
+import pLimit from 'p-limit';
 import { AppError } from '../Domain/errors';
 import { runWithTimeout } from './requestTimeout';
+
+export const CONCURRENT_TRANSFER_COUNT = 4;
 
 const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
 const SERVER_FIELDS = [
@@ -23,6 +26,8 @@ function getUploadErrorCode(httpStatus) {
 }
 
 export function createMediaStore({ client, files, clock }) {
+  const limitTransfers = pLimit(CONCURRENT_TRANSFER_COUNT);
+
   async function sendFile({ localUri, mime }, uploadUrl, parentSignal) {
     if (!(await files.hasFile(localUri))) {
       throw new AppError(
@@ -58,7 +63,7 @@ export function createMediaStore({ client, files, clock }) {
     );
     const acknowledgement =
       ticket.acknowledgement ??
-      (await sendFile(attachment, ticket.uploadUrl, signal));
+      (await limitTransfers(sendFile, attachment, ticket.uploadUrl, signal));
     if (acknowledgement?.sha256 !== attachment.sha256) {
       throw new AppError(
         'server',

@@ -78,7 +78,6 @@ export function createSyncController(scope) {
     queue,
     refreshRoute,
     retryNow,
-    synchronizeInBackground,
     dismissRouteChanges: () => scope.dispatch(routeChangesDismissed()),
   };
 }

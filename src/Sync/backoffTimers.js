@@ -7,14 +7,14 @@ function applyFailure(item, { errorCode, nowMs, skipsBackoff }) {
   // A transport failure gives no verdict, so an earlier refusal still stands.
   const keepsRefusal = isItemRefused(item) && isTransportErrorCode(errorCode);
   return {
-    queueIndex: item.queueIndex,
+    ...item,
     retryCount,
     errorCode: keepsRefusal ? item.errorCode : errorCode,
     nextAttemptAt: skipsBackoff ? 0 : nowMs + getRetryDelayMs(retryCount),
   };
 }
 
-/** Holds failed items back for their retry delay, then calls `onItemsDue`. */
+/** Holds failed items back for their retry delay, then calls `onItemsDue` with their channel. */
 export function createBackoffTimers(scope, { queueStorage, onItemsDue }) {
   const { clock } = scope.services;
   const timerIds = new Set();
@@ -25,12 +25,12 @@ export function createBackoffTimers(scope, { queueStorage, onItemsDue }) {
     timerIds.clear();
   }
 
-  /** `items` all have the same `retryCount`. */
+  /** `items` all have the same `channel` and `retryCount`. */
   function startTimer(items) {
     async function endBackoff() {
       timerIds.delete(timerId);
       await queueStorage.endBackoff(items);
-      await onItemsDue();
+      await onItemsDue(items[0].channel);
     }
     const timerId = clock.setTimeout(
       () => scope.runInBackground(endBackoff),

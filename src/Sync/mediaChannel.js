@@ -1,8 +1,10 @@
+import { CONCURRENT_TRANSFER_COUNT } from '../API/MediaStore';
 import { listDueItems } from '../Database/queueItemsTable';
 
-const CONCURRENT_UPLOAD_COUNT = 4;
+// The next files get their upload URLs during the transfers, so the link is never idle.
+const CONCURRENT_UPLOAD_COUNT = 2 * CONCURRENT_TRANSFER_COUNT;
 
-/** Uploads files, one per request. They start in insertion order and none waits for another. */
+/** Uploads files, one per request. They start in insertion order, and one in backoff blocks no other. */
 export function createMediaChannel(scope, { sendingItems }) {
   const { database, mediaStore } = scope.services;
 

@@ -1,12 +1,12 @@
 import { getOldestItem } from '../Database/queueItemsTable';
 import { getErrorCode } from '../Domain/errors';
 import { isInBackoff } from '../Domain/retryPolicy';
-import { selectAccount } from '../Redux/sessionSlice';
-import { listNextBatch } from './orderedBatch';
+import { createBatchWriter } from './batchWriter';
 
 /** Sends the latest position first, then the history in batches. */
 export function createPositionsChannel(scope) {
-  const { database, recordAPI } = scope.services;
+  const { database } = scope.services;
+  const batchWriter = createBatchWriter(scope, 'positions');
 
   async function listNextItems() {
     // The queue holds at most one latest position.
@@ -14,18 +14,13 @@ export function createPositionsChannel(scope) {
     if (latestPositionItem) {
       return isInBackoff(latestPositionItem) ? [] : [latestPositionItem];
     }
-    const items = await listNextBatch(database, 'positions');
+    const items = await batchWriter.listNextBatch();
     return items.filter(item => item.collection === 'positionFixes');
   }
 
   async function sendItems(items) {
-    const driver = selectAccount(scope.getState()).user;
     try {
-      await recordAPI.commitRecords({
-        driver,
-        entries: items,
-        missionUpdates: [],
-      });
+      await batchWriter.commitItems(items);
     } catch (error) {
       // The rules refuse a latest position that is older than the stored one. It has no further use.
       const isOutdatedPosition =

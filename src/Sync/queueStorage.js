@@ -15,7 +15,7 @@ import { AppError } from '../Domain/errors';
 import { recordsSynced, selectMission } from '../Redux/missionsSlice';
 import { positionQueued, queueCounted, recordQueued } from '../Redux/syncSlice';
 
-const CHANNELS_BY_COLLECTION = {
+export const CHANNELS_BY_COLLECTION = {
   statusEvents: 'records',
   itemScans: 'records',
   formResponses: 'records',

@@ -3,8 +3,8 @@ import { getErrorCode } from '../Domain/errors';
 import { isClosedStatus, isStatusAhead } from '../Domain/missionStatus';
 import { selectMission } from '../Redux/missionsSlice';
 import { selectAccount } from '../Redux/sessionSlice';
+import { createBatchWriter } from './batchWriter';
 import { isLiveDocument } from './missionDownload';
-import { listNextBatch } from './orderedBatch';
 
 /** The rules see only a commit's net change, so each mission gets its last status. */
 function listMissionUpdates(items) {
@@ -22,9 +22,11 @@ function listMissionUpdates(items) {
 
 /** Sends statuses, scans and forms. Calls `onStatusConflict` when the server's mission state prevails. */
 export function createRecordsChannel(scope, { onStatusConflict }) {
-  const { database, missionAPI, recordAPI } = scope.services;
+  const { missionAPI } = scope.services;
+  const batchWriter = createBatchWriter(scope, 'records');
 
-  async function isMissionUpdateObsolete(driver, { missionId, to }) {
+  async function isMissionUpdateObsolete({ missionId, to }) {
+    const driver = selectAccount(scope.getState()).user;
     const { date } = selectMission(scope.getState(), missionId);
     const remoteMissions = await missionAPI.fetchMissions({
       driver,
@@ -42,33 +44,31 @@ export function createRecordsChannel(scope, { onStatusConflict }) {
   }
 
   // A refusal does not give its cause, so only a successful query may drop the mission update.
-  async function resolveRefusedStatus(driver, item, refusal) {
-    await recordAPI.commitRecords({
-      driver,
-      entries: [item],
-      missionUpdates: [],
-    });
-    if (!(await isMissionUpdateObsolete(driver, item.record))) {
+  async function resolveRefusedStatus(item, refusal) {
+    await batchWriter.commitItems([item]);
+    if (!(await isMissionUpdateObsolete(item.record))) {
       throw refusal;
     }
     onStatusConflict();
   }
 
   async function sendItems(items) {
-    const driver = selectAccount(scope.getState()).user;
     const missionUpdates = listMissionUpdates(items);
     try {
-      await recordAPI.commitRecords({ driver, entries: items, missionUpdates });
+      await batchWriter.commitItems(items, missionUpdates);
     } catch (error) {
       const isSingleStatus = items.length === 1 && missionUpdates.length === 1;
       if (!isSingleStatus || getErrorCode(error) !== 'refused') {
         throw error;
       }
-      await resolveRefusedStatus(driver, items[0], error);
+      await resolveRefusedStatus(items[0], error);
     }
     return items;
   }
 
-  const listNextItems = () => listNextBatch(database, 'records');
-  return { concurrency: 1, listNextItems, sendItems };
+  return {
+    concurrency: 1,
+    listNextItems: batchWriter.listNextBatch,
+    sendItems,
+  };
 }

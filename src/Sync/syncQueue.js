@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import {
   getPositionHistoryItem,
   listActionItems,
@@ -7,7 +8,7 @@ import { createChannelScheduler } from './channelScheduler';
 import { createCoalescedTask } from './coalescedTask';
 import { createMediaChannel } from './mediaChannel';
 import { createPositionsChannel } from './positionsChannel';
-import { createQueueStorage } from './queueStorage';
+import { CHANNELS_BY_COLLECTION, createQueueStorage } from './queueStorage';
 import { createRecordsChannel } from './recordsChannel';
 import { createSendingItems } from './sendingItems';
 
@@ -18,13 +19,14 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
   const sendingItems = createSendingItems(scope);
   const backoffTimers = createBackoffTimers(scope, {
     queueStorage,
-    onItemsDue: drainItems,
+    onItemsDue: drainChannel,
   });
-  const schedulers = [
-    createRecordsChannel(scope, { onStatusConflict }),
-    createPositionsChannel(scope),
-    createMediaChannel(scope, { sendingItems }),
-  ].map(channel =>
+  const channels = {
+    records: createRecordsChannel(scope, { onStatusConflict }),
+    positions: createPositionsChannel(scope),
+    media: createMediaChannel(scope, { sendingItems }),
+  };
+  const schedulers = mapValues(channels, channel =>
     createChannelScheduler({
       channel,
       backoffTimers,
@@ -34,8 +36,12 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
     }),
   );
 
+  function drainChannel(channelName) {
+    return schedulers[channelName].drainItems();
+  }
+
   async function drainItems() {
-    await Promise.all(schedulers.map(scheduler => scheduler.drainItems()));
+    await Promise.all(Object.keys(schedulers).map(drainChannel));
   }
 
   async function retryItems() {
@@ -46,13 +52,15 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
   /** Resolves once the record is on disk. It never waits for the network. */
   async function enqueueRecord(collection, createRecord) {
     const record = await queueStorage.saveRecord(collection, createRecord);
-    scope.runInBackground(drainItems);
+    scope.runInBackground(() =>
+      drainChannel(CHANNELS_BY_COLLECTION[collection]),
+    );
     return record;
   }
 
   async function enqueuePosition({ driverPosition, positionFix }) {
     await queueStorage.savePosition({ driverPosition, positionFix });
-    scope.runInBackground(drainItems);
+    scope.runInBackground(() => drainChannel('positions'));
   }
 
   const listItems = () => listActionItems(database);

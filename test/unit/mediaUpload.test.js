@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { createMediaStore } from '../../src/API/MediaStore';
 import { getErrorCode } from '../../src/Domain/errors';
 import { createManualClock } from '../fakes/manualClock';
@@ -26,8 +27,20 @@ async function startUpload({ signal } = {}) {
 
   const result = mediaStore.upload(ATTACHMENT, { signal }).catch(getErrorCode);
   await clock.advanceTime(0);
-  return { clock, transfer: transfers[0], result };
+  return { clock, mediaStore, transfers, transfer: transfers[0], result };
 }
+
+test('transfers 4 files at a time', async () => {
+  const { clock, mediaStore, transfers } = await startUpload();
+  times(7, () => mediaStore.upload(ATTACHMENT));
+  await clock.advanceTime(0);
+  expect(transfers).toHaveLength(4);
+
+  transfers[0].sendResponse(ACKNOWLEDGEMENT);
+  await clock.advanceTime(0);
+
+  expect(transfers).toHaveLength(5);
+});
 
 test('a slow upload finishes as long as it makes progress', async () => {
   const { clock, transfer, result } = await startUpload();

@@ -1,4 +1,8 @@
 import { SLOW_MODE_DELAY_MS } from '../../dev/fakes/fakeMediaStore';
+import {
+  REQUEST_TIMEOUT_MS,
+  runWithTimeout,
+} from '../../src/API/requestTimeout';
 import { getErrorCode } from '../../src/Domain/errors';
 import { selectPendingCount } from '../../src/Redux/syncSlice';
 import { NOTE_TEMPLATE } from '../helpers/driverPhone';
@@ -29,6 +33,21 @@ function failQueueWrites({ database }, operation) {
   const createTrigger = `CREATE TRIGGER diskFull BEFORE ${operation} ON queueItems
     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`;
   return database.executeBatch([[createTrigger, []]]);
+}
+
+function throttleCommits({ recordAPI, clock }, { msPerRecord }) {
+  const { commitRecords } = recordAPI;
+  const commitSlowly = async commit => {
+    await new Promise(resolve =>
+      clock.setTimeout(resolve, msPerRecord * commit.entries.length),
+    );
+    return commitRecords(commit);
+  };
+  recordAPI.commitRecords = commit =>
+    runWithTimeout(() => commitSlowly(commit), {
+      clock,
+      timeoutMs: REQUEST_TIMEOUT_MS,
+    });
 }
 
 describe('saving an action', () => {
@@ -122,13 +141,13 @@ describe('the pending count', () => {
 describe('the records channel', () => {
   test('sends a backlog in insertion order, in a few commits', async () => {
     const { phone, faults, network, mission } = await createOfflineFixture();
-    const scans = await repeatAction(300, () => phone.addExtraItem(mission));
+    const scans = await repeatAction(350, () => phone.addExtraItem(mission));
 
     network.setConnected(true);
     await phone.drainItems();
 
     const commits = listCommits(faults);
-    expect(commits).toHaveLength(3);
+    expect(commits).toHaveLength(2);
     expect(commits.flat().map(entry => entry.id)).toEqual(
       scans.map(scan => scan.id),
     );
@@ -148,19 +167,29 @@ describe('the records channel', () => {
   });
 
   test('drains over a link that is too slow for a full batch', async () => {
-    const { phone, faults, network, clock, mission } =
+    const { phone, services, network, clock, mission } =
       await createOfflineFixture();
-    await repeatAction(100, () => phone.addExtraItem(mission));
-    faults.setFault(
-      'noAnswer',
-      ({ name, args }) =>
-        name === 'commitRecords' && args[0].entries.length > 10,
-    );
+    await repeatAction(200, () => phone.addExtraItem(mission));
+    throttleCommits(services, { msPerRecord: 1000 });
 
     network.setConnected(true);
-    await clock.advanceTime(15 * 60_000);
+    await clock.advanceTime(300_000);
 
-    expect(await phone.listItems()).toEqual([]);
+    expect(phone.selectState(selectPendingCount)).toBe(0);
+  });
+
+  test('returns to large batches after a series of timeouts', async () => {
+    const { phone, faults, clock, mission } = await createSyncFixture();
+    faults.setFault('noAnswer');
+    await repeatAction(200, () => phone.addExtraItem(mission));
+    await clock.advanceTime(300_000);
+    faults.requests.length = 0;
+
+    faults.setFault('none');
+    await phone.retryNow();
+
+    expect(listCommits(faults).flat()).toHaveLength(200);
+    expect(listCommits(faults).length).toBeLessThan(10);
   });
 
   test('sends an acknowledged record again when it could not leave the queue', async () => {
@@ -180,18 +209,18 @@ describe('the records channel', () => {
 });
 
 describe('the media channel', () => {
-  test('uploads the 4 oldest files at a time', async () => {
+  test('starts with the 8 oldest files', async () => {
     const { phone, faults, mediaStore, clock, mission } =
       await createSyncFixture();
     mediaStore.setFailureMode('slow');
 
-    const photos = await repeatAction(6, () => phone.addPhoto(mission));
+    const photos = await repeatAction(10, () => phone.addPhoto(mission));
     await clock.advanceTime(0);
 
     const uploadIds = faults
       .listRequests('upload')
       .map(({ args }) => args[0].id);
-    expect(uploadIds).toEqual(photos.slice(0, 4).map(photo => photo.id));
+    expect(uploadIds).toEqual(photos.slice(0, 8).map(photo => photo.id));
   });
 
   test('uploads each file of a backlog once', async () => {
