@@ -6,6 +6,7 @@ import { AppMap } from '../../Components/Map/AppMap';
 import { MapButtons } from '../../Components/Map/MapButtons';
 import { useLayoutSize } from '../../Components/Map/useLayoutSize';
 import { MIN_TILE_ZOOM } from '../../Domain/limits';
+import { useIsNarrowScreen } from '../../Hooks/useIsNarrowScreen';
 import { SCREEN_MARGIN } from '../../Themes/metrics';
 import { ClusterSheet } from './ClusterSheet';
 import { FleetCard, SelectedDriverCard } from './MapCard';
@@ -32,6 +33,7 @@ export const FleetMap = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [cardSize, handleCardLayout] = useLayoutSize();
   const [zoom, setZoom] = useState(MIN_TILE_ZOOM);
   const [camera, setCamera] = useState(null);
@@ -92,6 +94,7 @@ export const FleetMap = ({
       <AppMap
         camera={camera}
         markers={markers}
+        hasZoomButtons={!selectedDriver || !isNarrowScreen}
         padding={{ bottom: (cardSize?.height ?? 0) + CARD_MARGIN }}
         onCameraChange={view => setZoom(Math.floor(view.zoom))}
         onPress={() => onSelectDriver(undefined)}

@@ -9,6 +9,9 @@ import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 
 // Like MissionPin, these keep their colours in both themes.
 
+// Opaque, because the initials are unreadable over other pins.
+const FADED_PIN_COLOR = '#6B7685';
+
 const PinText = props => (
   <AppText
     variant="secondaryStrong"
@@ -82,7 +85,7 @@ const styles = StyleSheet.create({
     backgroundColor: lightColors.ink,
     boxShadow: MAP_SHADOW,
   },
-  staleDriver: { opacity: 0.6 },
+  staleDriver: { backgroundColor: FADED_PIN_COLOR },
   cluster: { flexDirection: 'row', gap: 3, paddingHorizontal: 8 },
   dot: {
     width: 14,

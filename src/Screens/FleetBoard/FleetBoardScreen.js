@@ -104,6 +104,6 @@ export const FleetBoardScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginVertical: 12 },
   list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  emptyDay: { paddingTop: '12%' },
+  emptyDay: { paddingTop: '7%' },
   placeholder: { paddingTop: SCREEN_MARGIN },
 });

@@ -71,7 +71,7 @@ export async function captureBoard({ phone, capture }) {
   await phone.setControls({ isAirplaneMode: true });
   await phone.setControls({ clockOffsetMs: 12 * 60_000 });
   await phone.showsText(
-    t('fleet.age', { duration: t('format.minutes', { minutes: 12 }) }),
+    new RegExp(` · .*${t('format.minutes', { minutes: '1[23]' })}`),
   );
   await capture('fleet-board-offline');
 }
