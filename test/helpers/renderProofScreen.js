@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppError } from '../../src/Domain/errors';
 import { createFakeAudio } from '../fakes/fakeAudio';
 import { createFakeProofViews } from '../fakes/fakeProofViews';
 import { renderSignedInApp } from './renderApp';
@@ -43,4 +44,24 @@ export async function renderProofScreen(
     await pressTile(tileLabel);
   }
   return app;
+}
+
+export function advanceTime({ clock }, durationMs) {
+  return act(() => clock.advanceTime(durationMs));
+}
+
+export function listUploadedContents(backend) {
+  return backend.listDocuments('mediaFiles').map(file => String(file.content));
+}
+
+export function denyPermission(permissionName) {
+  return ({ services }) =>
+    services.permissions.deniedPermissions.add(permissionName);
+}
+
+export function failOnceWithFullStorage(functionName) {
+  return ({ services }) =>
+    jest
+      .spyOn(services.files, functionName)
+      .mockRejectedValueOnce(new AppError('storageFull', 'Disk is full'));
 }

@@ -21,12 +21,13 @@ export const SignatureScreen = ({ route }) => {
   const { t } = useTranslation();
   const { attachments } = useControllers();
 
+  const scrollRef = useRef(null);
   const padRef = useRef(null);
   const nameRef = useRef(null);
   const [nameInput, setNameInput] = useState('');
   const [hasInk, setHasInk] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isNameRefused, setIsNameRefused] = useState(false);
   const [isPadRefused, setIsPadRefused] = useState(false);
   const signerName = nameInput.trim();
   const leaveGuard = useLeaveGuard(hasInk || signerName !== '');
@@ -50,13 +51,14 @@ export const SignatureScreen = ({ route }) => {
   const saveSignature = useAsyncAction(async () => {
     const { pngBase64, strokes } = await padRef.current.readSignature();
     const isDrawn = isSignatureDrawn(strokes);
-    setHasSubmitted(true);
     setIsPadRefused(!isDrawn);
     if (!isDrawn) {
       Keyboard.dismiss();
+      scrollRef.current.scrollToEnd({ animated: false });
       return;
     }
     if (!signerName) {
+      setIsNameRefused(true);
       nameRef.current.focus();
       return;
     }
@@ -72,13 +74,17 @@ export const SignatureScreen = ({ route }) => {
   return (
     <Screen>
       <ScreenHeader title={t('tiles.signature')} />
-      <ScreenContent scrollEnabled={!isDrawing} alwaysBounceVertical={false}>
+      <ScreenContent
+        ref={scrollRef}
+        scrollEnabled={!isDrawing}
+        alwaysBounceVertical={false}
+      >
         <DeliverySummary missionId={missionId} />
         <TextField
           ref={nameRef}
           label={t('signature.signerName')}
           error={
-            hasSubmitted && !signerName && t('signature.signerNameRequired')
+            isNameRefused && !signerName && t('signature.signerNameRequired')
           }
           autoCapitalize="words"
           // Suggestions would show the names of earlier customers.
