@@ -1,4 +1,4 @@
-import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { signInWithEmailAndPassword } from 'firebase/auth';
 import { employerSchema, userSchema } from '../Domain/documentSchemas';
 import { AppError } from '../Domain/errors';
 
@@ -15,6 +15,7 @@ function parseAccountDocument(schema, document) {
 
 export function createAuthAPI(client) {
   const { auth } = client.firebase;
+  let signOutCount = 0;
 
   function fetchClaims({ forceRefresh }) {
     return client.sendRequest(async authUser => {
@@ -38,13 +39,17 @@ export function createAuthAPI(client) {
       );
     }
 
-    const user = parseAccountDocument(
-      userSchema,
-      await client.fetchDocument('users', userId),
-    );
-    if (user.disabled) {
-      throw new AppError('accountDisabled', 'User record has disabled=true');
+    const userDocument = await client.fetchDocument('users', userId);
+    if (
+      userDocument?.employerId !== employerId ||
+      userDocument.disabled === true
+    ) {
+      throw new AppError(
+        'accountDisabled',
+        'User record is deleted, disabled or has another employerId',
+      );
     }
+    const user = parseAccountDocument(userSchema, userDocument);
     if (user.role !== role) {
       await fetchClaims({ forceRefresh: true });
     }
@@ -60,11 +65,22 @@ export function createAuthAPI(client) {
     return { email, user, employer };
   }
 
-  async function signIn({ email, password }) {
-    await client.sendPublicRequest(() =>
-      signInWithEmailAndPassword(auth, email, password),
-    );
+  function signIn({ email, password }) {
+    const initialSignOutCount = signOutCount;
+    return client.sendPublicRequest(async () => {
+      await signInWithEmailAndPassword(auth, email, password);
+      // The request cannot be cancelled, and a late response puts a token back in the keychain.
+      if (signOutCount !== initialSignOutCount) {
+        await auth.signOut();
+        throw new AppError('sessionClosed', 'Sign-in ended after a sign-out');
+      }
+    });
   }
 
-  return { signIn, signOut: () => signOut(auth), fetchAccount };
+  function signOut() {
+    signOutCount += 1;
+    return auth.signOut();
+  }
+
+  return { signIn, signOut, fetchAccount };
 }

@@ -1,8 +1,30 @@
 import { buildAccountUpsert } from '../Database/accountTable';
-import { accountUpdated, selectAccount } from '../Redux/sessionSlice';
+import {
+  accessLost,
+  accountUpdated,
+  selectAccessErrorCode,
+  selectAccount,
+} from '../Redux/sessionSlice';
 
+const ACCESS_ERROR_KEY = 'accessErrorCode';
+
+/** The user's password, and whether the backend still accepts the account. */
 export function createAccountController(scope, { sync }) {
-  const { accountAPI, appState, authAPI, database } = scope.services;
+  const { accountAPI, appState, authAPI, database, settings } = scope.services;
+
+  function saveAccessErrorCode(errorCode) {
+    return errorCode
+      ? settings.setItem(ACCESS_ERROR_KEY, errorCode)
+      : settings.removeItem(ACCESS_ERROR_KEY);
+  }
+
+  /** Without the stored code, an offline restart would track a disabled driver again. */
+  async function restoreState() {
+    const errorCode = await settings.getItem(ACCESS_ERROR_KEY);
+    if (errorCode) {
+      scope.dispatch(accessLost(errorCode));
+    }
+  }
 
   async function refreshPasswordState() {
     if (!selectAccount(scope.getState()).user.hasInitialPassword) {
@@ -27,8 +49,9 @@ export function createAccountController(scope, { sync }) {
     scope.runInBackground(sync.refreshRoute);
   }
 
-  // The password may have changed outside the app, through a reset link.
   function start() {
+    scope.watchState(selectAccessErrorCode, saveAccessErrorCode);
+    // The password may have changed outside the app, through a reset link.
     scope.runInBackground(refreshPasswordState);
     scope.onClose(
       appState.subscribe(isActive => {
@@ -40,6 +63,7 @@ export function createAccountController(scope, { sync }) {
   }
 
   return {
+    restoreState,
     start,
     changePassword,
     requestPasswordReset: email => accountAPI.requestPasswordReset(email),

@@ -29,7 +29,10 @@ export function createSessionController({ services, store, i18n }) {
     const { database } = scope.services;
     scope.dispatch(missionsLoaded(await loadMissions(database)));
     scope.dispatch(queueCounted(await countActionItems(database)));
-    await controllers.tracking.restoreState();
+    await Promise.all([
+      controllers.account.restoreState(),
+      controllers.tracking.restoreState(),
+    ]);
     scope.dispatch(signedIn(account));
     if (scope.isOpen()) {
       Object.values(controllers).forEach(controller =>
@@ -69,6 +72,16 @@ export function createSessionController({ services, store, i18n }) {
     return openSession({ isSignOut: false });
   }
 
+  async function downloadAccount(onProgress) {
+    try {
+      return await runFirstDownload(scope, { onProgress });
+    } catch (error) {
+      // Sign-in has no sign-out button, so nothing else would remove the token from the keychain.
+      await services.authAPI.signOut();
+      throw error;
+    }
+  }
+
   /** `onProgress` gets `{ downloadedCount, totalCount }`; `totalCount` is null until it is known. */
   async function signIn({ email, password, onProgress = () => {} }) {
     await services.authAPI.signIn({
@@ -76,22 +89,22 @@ export function createSessionController({ services, store, i18n }) {
       password,
     });
     onProgress({ downloadedCount: 0, totalCount: null });
-    const account = await runFirstDownload(scope, { onProgress });
-    await enterSession(account, { isRouteFresh: true });
-    await controllers.tracking.startDay();
+    const account = await downloadAccount(onProgress);
+    try {
+      await enterSession(account, { isRouteFresh: true });
+      await controllers.tracking.startDay();
+    } catch (error) {
+      // This user's day is stored, so Sign-in must not stay open for another user.
+      scope.dispatch(startFailed(getErrorCode(error)));
+    }
   }
 
   /** Renews an expired session. It takes no e-mail address: another user must sign out first. */
   async function renewSession({ password }) {
-    const renewedScope = scope;
+    const { sync } = controllers;
     const { email } = selectAccount(scope.getState());
     await services.authAPI.signIn({ email, password });
-    if (!renewedScope.isOpen()) {
-      // The response arrived after a sign-out, and has put a token back in the keychain.
-      await services.authAPI.signOut();
-      return;
-    }
-    await controllers.sync.refreshRoute();
+    await sync.refreshRoute();
   }
 
   /** Resolves when the background task has ended, in success or failure, or after `timeoutMs`. */

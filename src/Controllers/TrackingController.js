@@ -110,17 +110,6 @@ export function createTrackingController(scope, { sync }) {
     }
   }
 
-  function watchState(selectValue, handleChange) {
-    let handledValue = selectValue(scope.getState());
-    scope.subscribeToStore(() => {
-      const value = selectValue(scope.getState());
-      if (value !== handledValue) {
-        handledValue = value;
-        scope.runInBackground(() => handleChange(value));
-      }
-    });
-  }
-
   // The driver may be back from the system settings.
   async function refreshPermission() {
     await tracker.checkPermission();
@@ -139,9 +128,9 @@ export function createTrackingController(scope, { sync }) {
     if (foregroundService.isSupported) {
       startBackgroundExecution(scope);
     }
-    watchState(selectSession, tracker.updateStatus);
-    watchState(selectMissionsById, tracker.updateStatus);
-    watchState(selectLastMissionAction, handleMissionAction);
+    scope.watchState(selectSession, tracker.updateStatus);
+    scope.watchState(selectMissionsById, tracker.updateStatus);
+    scope.watchState(selectLastMissionAction, handleMissionAction);
     scope.onClose(
       appState.subscribe(() => scope.runInBackground(refreshPermission)),
     );

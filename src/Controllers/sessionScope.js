@@ -56,6 +56,23 @@ export function createSessionScope({ services, store, i18n }) {
     cleanupTasks.push(() => services.clock.clearTimeout(timerId));
   }
 
+  /** Calls `listener` after every Redux action until the scope closes. */
+  function subscribeToStore(listener) {
+    cleanupTasks.push(store.subscribe(listener));
+  }
+
+  /** Runs `handleChange(value)` in the background whenever `selectValue` returns a new value. */
+  function watchState(selectValue, handleChange) {
+    let handledValue = selectValue(store.getState());
+    subscribeToStore(() => {
+      const value = selectValue(store.getState());
+      if (value !== handledValue) {
+        handledValue = value;
+        runInBackground(() => handleChange(value));
+      }
+    });
+  }
+
   /** Resolves when every clean-up task and every storage operation in progress has ended. */
   async function close() {
     abortController.abort();
@@ -84,8 +101,8 @@ export function createSessionScope({ services, store, i18n }) {
         store.dispatch(action);
       }
     },
-    /** Calls `listener` after every Redux action until the scope closes. */
-    subscribeToStore: listener => cleanupTasks.push(store.subscribe(listener)),
+    subscribeToStore,
+    watchState,
     /** The write lock. Use it wherever a database write depends on state that was just read. */
     runExclusive: pLimit(1),
     runInBackground,

@@ -56,6 +56,49 @@ test('refuses the sign-in of an account without a role', async () => {
   });
 });
 
+test('a refused sign-in leaves no Auth user on the phone', async () => {
+  const email = generateEmailAddress();
+  await connectAdminApp().auth.createUser({ email, password: TEST_PASSWORD });
+  const { session, services } = await startApp(await createEmulatorServices());
+
+  await Promise.allSettled([
+    session.signIn({ email, password: TEST_PASSWORD }),
+  ]);
+
+  expect(services.firebase.auth.currentUser).toBeNull();
+});
+
+test('a sign-in response that arrives after a sign-out leaves no Auth user on the phone', async () => {
+  const { email } = await createUser(await createEmployer());
+  const { authAPI, firebase } = await createEmulatorServices();
+
+  await Promise.allSettled([
+    authAPI.signIn({ email, password: TEST_PASSWORD }),
+    authAPI.signOut(),
+  ]);
+
+  expect(firebase.auth.currentUser).toBeNull();
+});
+
+test.each([
+  ['deleted', reference => reference.delete()],
+  [
+    'moved to another employer',
+    reference => reference.update({ employerId: 'another-employer' }),
+  ],
+])(
+  'a signed-in phone reports accountDisabled once its record is %s',
+  async (_description, writeRecord) => {
+    const driver = await createUser(await createEmployer());
+    const { controllers, store } = await signInOnEmulators(driver);
+    await writeRecord(getUserReference(driver));
+
+    await Promise.allSettled([controllers.sync.refreshRoute()]);
+
+    expect(selectAccessErrorCode(store.getState())).toBe('accountDisabled');
+  },
+);
+
 test('a signed-in phone follows a role change', async () => {
   const driver = await createUser(await createEmployer());
   const { controllers, store } = await signInOnEmulators(driver);

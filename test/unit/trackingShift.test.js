@@ -1,4 +1,6 @@
 import { buildMission } from '../../dev/seed/builders';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { selectAccessErrorCode } from '../../src/Redux/sessionSlice';
 import { signInOnFakes } from '../helpers/fakeApp';
 import {
   advanceTime,
@@ -10,6 +12,7 @@ import {
   jumpToTime,
   listSentFixes,
   restartApp,
+  setOnline,
   startTrackedDay,
 } from '../helpers/trackedDriver';
 
@@ -181,15 +184,6 @@ describe('end', () => {
     expect(isReceiverOn(app)).toBe(false);
   });
 
-  test('stops when the account is disabled', async () => {
-    const app = await startTrackedDay();
-
-    app.backend.setFailure('accountDisabled');
-    await emitFix(app);
-
-    expect(isReceiverOn(app)).toBe(false);
-  });
-
   test('stops at midnight with a mission left open', async () => {
     const app = await startTrackedDay({
       missions: [{ status: 'in_progress' }],
@@ -225,5 +219,38 @@ describe('end', () => {
     await emitFix(app);
 
     expect(listSentFixes(app)).toEqual([]);
+  });
+});
+
+describe.each(['accountDisabled', 'sessionExpired'])('%s', accessErrorCode => {
+  async function loseAccess() {
+    const app = await startTrackedDay();
+    app.backend.setFailure(accessErrorCode);
+    await emitFix(app);
+    return app;
+  }
+
+  async function restartOffline(app) {
+    setOnline(app, false);
+    return restartApp(app);
+  }
+
+  test('stops tracking', async () => {
+    expect(isReceiverOn(await loseAccess())).toBe(false);
+  });
+
+  test('keeps tracking stopped after an offline restart', async () => {
+    const app = await restartOffline(await loseAccess());
+
+    expect(selectAccessErrorCode(app.store.getState())).toBe(accessErrorCode);
+    expect(isReceiverOn(app)).toBe(false);
+  });
+
+  test('is not restored at a restart once the session is renewed', async () => {
+    const app = await loseAccess();
+    app.backend.setFailure(null);
+    await app.session.renewSession({ password: TEST_PASSWORD });
+
+    expect(isReceiverOn(await restartOffline(app))).toBe(true);
   });
 });

@@ -31,11 +31,12 @@ export function createTracker(scope, { queue, trackingSettings }) {
     };
   }
 
+  // Auth drops a disabled user silently at start-up, so an expired session may be a disabled account.
   function isTrackable() {
     return (
       !isSigningOut &&
       selectAccount(scope.getState()).user.role === 'driver' &&
-      selectAccessErrorCode(scope.getState()) !== 'accountDisabled'
+      selectAccessErrorCode(scope.getState()) === null
     );
   }
 
