@@ -47,7 +47,7 @@ service cloud.firestore {
     }
 
     function isDocumentId(value) {
-      return isText(value, 256) && value.matches('[^/]+');
+      return isText(value, 256) && value.matches('[^/]+') && !value.matches('[.]{1,2}|__.*__');
     }
 
     function isPosition(data) {
@@ -55,8 +55,8 @@ service cloud.firestore {
         && data.lon is number && data.lon >= -180 && data.lon <= 180;
     }
 
-    function isOptionalPosition(data) {
-      return (data.get('lat', null) == null && data.get('lon', null) == null) || isPosition(data);
+    function hasNoPosition(data) {
+      return data.get('lat', null) == null && data.get('lon', null) == null;
     }
 
     function isOptionalMeasure(value) {
@@ -104,7 +104,7 @@ service cloud.firestore {
         && isValidTransition(data.from, data.to)
         && isValidReason(data.to, data.get('reason', null))
         && data.at is timestamp
-        && isOptionalPosition(data);
+        && (hasNoPosition(data) || isPosition(data));
     }
 
     function isValidItemScan(data) {
@@ -140,7 +140,7 @@ service cloud.firestore {
     function isValidDriverPosition(data) {
       return isOwnRecord(['at', 'lat', 'lon', 'accuracyM', 'trackingState'])
         && data.at is timestamp
-        && isOptionalPosition(data)
+        && (hasNoPosition(data) || (isPosition(data) && data.trackingState == 'active'))
         && isOptionalMeasure(data.get('accuracyM', null))
         && data.trackingState in ['active', 'paused', 'off', 'finished'];
     }

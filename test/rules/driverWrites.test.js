@@ -122,6 +122,8 @@ test.each([
   ['statusEvents', { lat: 47.2, lon: null }],
   ['itemScans', { entryMethod: 'guessed' }],
   ['itemScans', { itemId: 'nested/path' }],
+  ['itemScans', { itemId: '..' }],
+  ['itemScans', { itemId: '__reserved__' }],
   ['formResponses', { revision: 0 }],
   ['positionFixes', { lat: 91 }],
 ])('%s refuses %j', async (collectionName, overrides) => {
@@ -242,6 +244,15 @@ describe('driverPositions', () => {
       true,
     );
   });
+
+  test.each(['paused', 'off', 'finished'])(
+    'refuses coordinates while trackingState is %s',
+    async trackingState => {
+      expect(
+        await canDriverWrite('driverPositions/driver', { trackingState }),
+      ).toBe(false);
+    },
+  );
 
   test('refuses a speed', async () => {
     expect(
