@@ -6,6 +6,7 @@ import { getDeliveryReference } from '../../functions/src/accounts/deliveryRecor
 import { enqueuePasswordReset } from '../../functions/src/accounts/passwordReset';
 import { handleUserWrite } from '../../functions/src/accounts/provisioning';
 import {
+  getUserReference,
   signInWithPassword,
   waitForNextAuthSecond,
 } from '../helpers/accountFixtures';
@@ -205,6 +206,30 @@ describe('credentialsRequested', () => {
       state: 'sent',
       failureReason: null,
     });
+  });
+
+  test('during an attempt is answered when its event is retried', async () => {
+    const { user, smtpServer, nowMs, handleCreation } =
+      await createHandlerFixture();
+    await handleCreation();
+    const deliveryReference = getDeliveryReference({
+      userId: user.id,
+      kind: 'credentials',
+    });
+    const changes = { credentialsRequested: true };
+    const event = {
+      userId: user.id,
+      before: user,
+      after: { ...user, ...changes },
+    };
+    await deliveryReference.update({ state: 'sending' });
+    await getUserReference(user).update(changes);
+    await expect(handleUserWrite(event, nowMs)).rejects.toThrow('in progress');
+    await deliveryReference.update({ state: 'sent' });
+
+    await handleUserWrite(event, nowMs);
+
+    expect(smtpServer.emails).toHaveLength(2);
   });
 
   test('sends one e-mail when its event is repeated', async () => {

@@ -38,10 +38,14 @@ function enqueueCredentials(deliveryKey, authUser) {
     );
     const delivery = readDelivery(deliverySnapshot);
     const isRequested = userSnapshot.get('credentialsRequested') === true;
+    // The attempt may use an address that has been corrected since. The error retries the event.
+    if (isRequested && delivery?.state === 'sending') {
+      throw new Error(
+        `credentialsRequested waits for the attempt in progress: userId=${deliveryKey.userId}`,
+      );
+    }
     const isNewUser = !delivery && !hasPassword(authUser);
-    // An attempt in progress already answers the request.
-    const startsDelivery =
-      isNewUser || (isRequested && delivery?.state !== 'sending');
+    const startsDelivery = isNewUser || isRequested;
 
     if (isRequested) {
       transaction.update(userReference, {
