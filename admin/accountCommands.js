@@ -1,3 +1,5 @@
+import { InvalidArgumentError } from 'commander';
+import { documentIdSchema } from '../src/Domain/documentSchemas';
 import {
   runCreateEmployer,
   runCreateUser,
@@ -7,27 +9,41 @@ import {
   runSetDisabled,
 } from './accounts/accountActions';
 
-const USER_ARGUMENT = ['<user>', 'e-mail address or id'];
-const EMPLOYER_OPTION = ['--employer <id>', 'id of the employer'];
+function parseId(text) {
+  if (!documentIdSchema.safeParse(text).success) {
+    throw new InvalidArgumentError('Expected an id, without "/".');
+  }
+  return text;
+}
+
+function parseDayCount(text) {
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new InvalidArgumentError('Expected a positive integer.');
+  }
+  return Number(text);
+}
+
+export const USER_ARGUMENT = ['<user>', 'e-mail address or id'];
+const EMPLOYER_OPTION = ['--employer <id>', 'id of the employer', parseId];
 
 export function registerAccountCommands(program) {
   program
     .command('create-employer')
     .description('create an employer and print its id')
     .requiredOption('--name <name>', 'name in the app and the e-mails')
-    .option('--id <id>', 'document id (default: generated)')
+    .option('--id <id>', 'document id (default: generated)', parseId)
     .option('--time-zone <zone>', 'IANA time zone (default: Europe/Paris)')
     .option('--language <code>', 'fr or en, for the e-mails (default: fr)')
     .option('--privacy-contact <contact>', 'contact for data requests')
     .option(
       '--position-retention-days <count>',
-      'days before positions are deleted',
-      Number,
+      'days before positions are deleted (default: 60)',
+      parseDayCount,
     )
     .option(
       '--proof-retention-days <count>',
-      'days before proofs are deleted',
-      Number,
+      'days before proofs are deleted (default: 365)',
+      parseDayCount,
     )
     .action(runCreateEmployer);
 
@@ -38,7 +54,7 @@ export function registerAccountCommands(program) {
     .requiredOption('--email <address>', 'sign-in address')
     .requiredOption('--display-name <name>', 'first name and surname')
     .option('--role <role>', 'driver or manager (default: driver)')
-    .option('--id <id>', 'user id (default: generated)')
+    .option('--id <id>', 'user id (default: generated)', parseId)
     .option('--badge-number <number>', 'number on the badge')
     .option('--badge-photo-url <url>', 'https URL of the badge photo')
     .option('--badge-valid-until <date>', '2027-12-31 or 31/12/2027')

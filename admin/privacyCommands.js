@@ -1,9 +1,9 @@
 import { Option } from 'commander';
+import { USER_ARGUMENT } from './accountCommands';
 import { runEraseMission } from './privacy/missionErasure';
 import { runEraseUser } from './privacy/userErasure';
 import { runExportUser } from './privacy/userExport';
 
-const USER_ARGUMENT = ['<user>', 'e-mail address or id'];
 const YES_OPTION = ['--yes', 'do not ask for confirmation'];
 
 function createMediaDirectoryOption() {

@@ -1,3 +1,4 @@
+import { getAuth } from 'firebase-admin/auth';
 import mapValues from 'lodash/mapValues';
 import { assertEmployerExists, createEmployer } from './employerRecords';
 import { assertNoIssues } from './importIssues';
@@ -100,5 +101,7 @@ export async function runResendCredentials(emailOrId) {
 export async function runSetDisabled(emailOrId, disabled) {
   const snapshot = await findUserRecord(emailOrId);
   await snapshot.ref.update({ disabled });
+  // `provisionAccount` does not enable a user who was disabled in Auth only.
+  await getAuth().updateUser(snapshot.id, { disabled });
   console.log(`${disabled ? 'Disabled' : 'Enabled'} ${emailOrId}`);
 }

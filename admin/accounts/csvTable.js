@@ -31,7 +31,7 @@ function parseLine(line) {
 }
 
 /**
- * Returns the non-blank rows `{ rowNumber, cells }` from the header on, numbered as in a spreadsheet.
+ * Returns the rows `{ rowNumber, cells }` from the header on, numbered as in a spreadsheet.
  * The header is the row in which most cells satisfy `isKnownHeading`; without one, returns no row.
  */
 export async function readCsvTable(filePath, isKnownHeading) {
@@ -52,7 +52,8 @@ export async function readCsvTable(filePath, isKnownHeading) {
   if (errors.length > 0) {
     throw new Error(`row ${getRowNumber(errors[0].row)}: ${errors[0].message}`);
   }
-  return data
-    .map((cells, rowIndex) => ({ rowNumber: getRowNumber(rowIndex), cells }))
-    .filter(({ cells }) => cells.some(cell => cell.trim() !== ''));
+  return data.map((cells, rowIndex) => ({
+    rowNumber: getRowNumber(rowIndex),
+    cells,
+  }));
 }

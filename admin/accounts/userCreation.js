@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
 import pLimit from 'p-limit';
 import { getUserReference } from '../../functions/src/accounts/account';
+import { hasPassword } from '../../functions/src/accounts/passwordState';
 import { fetchAuthUsers, fetchSnapshots } from './userRecords';
 
 const CREATION_CONCURRENCY = 8;
@@ -13,6 +14,15 @@ function findConflict({ user, authUser, record, isIdInUse }) {
       fieldName: 'email',
       value: user.email,
       message: 'this account belongs to another employer',
+    };
+  }
+  // Reusing a former user's login would give the role to whoever knows its password, without an e-mail.
+  if (!record && hasPassword(authUser)) {
+    return {
+      fieldName: 'email',
+      value: user.email,
+      message:
+        'this address has a login without a user record; run erase-user first',
     };
   }
   if (user.id && authUser && authUser.uid !== user.id) {

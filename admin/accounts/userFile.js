@@ -7,6 +7,14 @@ import { normalizeField, parseUserInput } from './userInput';
 
 const MAX_ROW_COUNT = 10_000;
 
+/** False for a row without a value, and for a spreadsheet's totals row. */
+function isUserRow({ cells }) {
+  const values = cells.map(normalizeField).filter(Boolean);
+  const isTotalsRow =
+    /^total\b/i.test(values[0]) && !values.some(value => value.includes('@'));
+  return values.length > 0 && !isTotalsRow;
+}
+
 function parseRow({ rowNumber, cells }, { fieldNames, headings }, employerId) {
   const values = cells.map(normalizeField);
   const fields = zipObject(fieldNames, values);
@@ -58,7 +66,8 @@ function listDuplicateIssues(rows, fieldName) {
  * with every issue of the file.
  */
 export async function readUserFile(filePath, employerId) {
-  const [header, ...dataRows] = await readCsvTable(filePath, findFieldName);
+  const [header, ...otherRows] = await readCsvTable(filePath, findFieldName);
+  const dataRows = otherRows.filter(isUserRow);
   if (!header) {
     throw new Error(
       `No header row with the columns email and displayName in ${filePath}; expected CSV separated by semicolons, commas or tabs`,

@@ -74,7 +74,9 @@ export async function listUsers(employerId) {
     email: authUsersById[snapshot.id]?.email ?? null,
     displayName: snapshot.get('displayName'),
     role: snapshot.get('role'),
-    disabled: snapshot.get('disabled') === true,
+    disabled: Boolean(
+      snapshot.get('disabled') || authUsersById[snapshot.id]?.disabled,
+    ),
     deliveryState: deliveries[index].get('state') ?? 'none',
     failureReason: deliveries[index].get('failureReason') ?? null,
   }));

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { connectAdminApp } from '../../dev/backend/adminApp';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import {
   createConsoleUser,
+  fetchAuthUser,
   generateEmailAddress,
   signInWithPassword,
 } from '../helpers/accountFixtures';
@@ -109,6 +111,20 @@ describe('import-users', () => {
     });
   });
 
+  test('refuses an address whose login has a password and no record', async () => {
+    const { email } = await connectAdminApp().auth.createUser({
+      email: generateEmailAddress(),
+      password: TEST_PASSWORD,
+    });
+
+    const result = await importAddresses(await createEmployer(), [email]);
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('run erase-user first'),
+    });
+  });
+
   test('creates nobody when one address belongs to another employer', async () => {
     const otherUser = await createUser(await createEmployer());
     const address = generateEmailAddress();
@@ -182,4 +198,13 @@ test.each([
   await runAdminCommand([commandName, user.id]);
 
   expect(await getServerDocument('users', user.id)).toMatchObject({ disabled });
+});
+
+test('enable-user enables a user who was disabled in Auth only', async () => {
+  const user = await createUser(await createEmployer());
+  await connectAdminApp().auth.updateUser(user.id, { disabled: true });
+
+  await runAdminCommand(['enable-user', user.id]);
+
+  expect((await fetchAuthUser(user)).disabled).toBe(false);
 });

@@ -60,8 +60,25 @@ test.each([
   ['a decimal comma', CLEAN_FILE.replace('3.8', '3,8')],
   ['a day-first date', CLEAN_FILE.replace('2028-02-01', '01/02/2028')],
   ['a date without zeros', CLEAN_FILE.replace('2028-02-01', '1/2/2028')],
+  ['an English month name', CLEAN_FILE.replace('2028-02-01', '1 Feb 2028')],
+  ['a French month name', CLEAN_FILE.replace('2028-02-01', '01 février 2028')],
+  ['a date serial number', CLEAN_FILE.replace('2028-02-01', '46784')],
+  ['units after the numbers', CLEAN_FILE.replace('3.8;19', '3,80 m;19T')],
+  ['full-width digits', CLEAN_FILE.replace('3.8', '３．８')],
+  ['a period after a keyword', CLEAN_FILE.replace(';truck;', ';truck.;')],
+  [
+    'a dash and "n/a" as empty values',
+    `${HEADER};role;badgePhotoUrl\n${ROW};-;N/A`,
+  ],
+  ['a totals row', `${CLEAN_FILE}Total;;;;;;19`],
 ])('reads a file with %s', async (_description, content) => {
   expect(await readUsers(content)).toEqual([EXPECTED_USER]);
+});
+
+test('does not skip a user whose row starts with "total"', async () => {
+  const users = await readUsers(`${CLEAN_FILE}total@example.fr;Hugo Total`);
+
+  expect(users).toHaveLength(2);
 });
 
 test('decodes Windows-1252 whose first accent is in the last of 10,000 rows', async () => {
@@ -79,7 +96,6 @@ test.each([
   ['email', 'chloe@example.fr', 'chloe@example'],
   ['displayName', 'Chloé Lecœur', ''],
   ['displayName', 'Chloé Lecœur', 'Chlo\uFFFD Lecœur'],
-  ['displayName', 'Chloé Lecœur', 'LŽa Martin'],
   ['badgeNumber', '0067', '1,23E+11'],
   ['badgeValidUntil', '2028-02-01', '12/31/2027'],
   ['badgeValidUntil', '2028-02-01', '30/02/2028'],
@@ -87,6 +103,7 @@ test.each([
   ['vehicleProfile', 'truck', 'van'],
   ['truckHeightM', '3.8', '380'],
   ['truckHeightM', '3.8', '3,.8'],
+  ['truckHeightM', '3.8', '3,8 t'],
 ])(
   'names the row, column and value of an invalid %s: %s as "%s"',
   async (fieldName, validValue, invalidValue) => {

@@ -1,0 +1,82 @@
+import moment from 'moment';
+import 'moment/locale/fr';
+import { z } from 'zod';
+
+// Schemas that parse the text of one cell, as people type it and spreadsheets save it.
+
+const MAX_TEXT_LENGTH = 200;
+const DATE_LOCALES = ['en', 'fr'];
+const DATE_SERIAL_EPOCH = '1899-12-30';
+
+// A spreadsheet may append midnight to a date.
+const DATE_FORMATS = [
+  'YYYY-MM-DD',
+  'YYYY/MM/DD',
+  'DD/MM/YYYY',
+  'D/MM/YYYY',
+  'D/M/YYYY',
+  'DD-MM-YYYY',
+  'DD.MM.YYYY',
+  ...['D', 'DD'].flatMap(day => [
+    `${day} MMM YYYY`,
+    `${day} MMMM YYYY`,
+    `${day}-MMM-YYYY`,
+  ]),
+].flatMap(format => [format, `${format} [00:00]`, `${format} [00:00:00]`]);
+
+/** Returns a moment, or undefined when `text` is not a date. */
+function parseDate(text) {
+  // A date cell that has lost its format is saved as a count of days.
+  if (/^\d{5}$/.test(text)) {
+    return moment.utc(DATE_SERIAL_EPOCH).add(Number(text), 'days');
+  }
+  for (const format of DATE_FORMATS) {
+    for (const locale of DATE_LOCALES) {
+      const date = moment.utc(text, format, locale, true);
+      if (date.isValid()) {
+        return date;
+      }
+    }
+  }
+}
+
+export const dateSchema = z
+  .string()
+  .transform(text => parseDate(text)?.format('YYYY-MM-DD'))
+  .pipe(
+    z.string('expected a date such as 2027-12-31 or, day first, 31/12/2027'),
+  );
+
+export const textSchema = z
+  .string()
+  .max(MAX_TEXT_LENGTH, `expected at most ${MAX_TEXT_LENGTH} characters`)
+  .refine(
+    text => !/[\p{Cc}\uFFFD]/u.test(text),
+    'has unreadable characters; remove them, or save the file as CSV UTF-8',
+  );
+
+export const badgeNumberSchema = textSchema.refine(
+  text => !/^\d([.,]\d+)?E\+\d+$/i.test(text),
+  'the spreadsheet rounded this number; format the column as text',
+);
+
+export function createChoiceSchema(choices) {
+  return z
+    .string()
+    .normalize('NFKC')
+    .transform(text => text.toLowerCase().replace(/\.$/, ''))
+    .pipe(z.enum(choices, `expected ${choices.join(' or ')}`));
+}
+
+/** The number may have a decimal comma, and be followed by `unit`. */
+export function createMeasureSchema(numberSchema, unit) {
+  return z
+    .string()
+    .normalize('NFKC')
+    .regex(
+      new RegExp(`^\\d+([.,]\\d+)?(e[+-]\\d+)?( ?${unit})?$`, 'i'),
+      'expected a number such as 3,5',
+    )
+    .transform(text => Number.parseFloat(text.replace(',', '.')))
+    .pipe(numberSchema);
+}
