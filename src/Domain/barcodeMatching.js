@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import trim from 'lodash/trim';
 import uniq from 'lodash/uniq';
 import { parseGs1Code } from './gs1';
@@ -14,60 +15,82 @@ function stripCodeFraming(code) {
   ).trim();
 }
 
+/** Removes the whitespace next to a digit, as in `1Z 999 AA1 01`. */
+function joinDigitGroups(text) {
+  return text.replace(/(\d)\s+/g, '$1').replace(/\s+(\d)/g, '$1');
+}
+
 export function getPrintableCode(code) {
   return stripCodeFraming(code).replaceAll(GROUP_SEPARATOR, ' ');
 }
 
+/**
+ * Returns the parsed `gs1` (or null), the normalised `text`, and `compactText`, which is `text`
+ * without separators. A GS1 code keeps its case, because lots and serial numbers are case-sensitive.
+ */
+function normalizeCode(code) {
+  const content = stripCodeFraming(code);
+  const text = DIGIT_GROUPS_PATTERN.test(content)
+    ? joinDigitGroups(content)
+    : content;
+  const gs1 = parseGs1Code(text);
+  if (gs1) {
+    return { gs1, text, compactText: gs1.elementString };
+  }
+  const lowerCaseText = text.toLowerCase();
+  return {
+    gs1,
+    text: lowerCaseText,
+    compactText: joinDigitGroups(lowerCaseText),
+  };
+}
+
 export function getSerialNumber(code) {
-  return parseGs1Code(stripCodeFraming(code))?.serialNumber ?? null;
+  return normalizeCode(code).gs1?.serialNumber ?? null;
 }
 
 function createKey(...parts) {
   return JSON.stringify(parts);
 }
 
-function createTextKey(content) {
-  const text = DIGIT_GROUPS_PATTERN.test(content)
-    ? content.replace(/\s/g, '')
-    : content.toLowerCase();
-  return createKey('text', text);
-}
-
-// A GS1 code gets no text key, because its lot and serial number are case-sensitive. Its
-// `elements` key covers decoders that drop the separators between elements.
-
 /** Returns the keys under which an expected code is indexed. */
 function listExpectedKeys(code) {
-  const content = stripCodeFraming(code);
-  const gs1 = parseGs1Code(content);
-  if (!gs1) {
-    return [createKey('exact', code), createTextKey(content)];
-  }
-  return [
+  const { gs1, text, compactText } = normalizeCode(code);
+  const keys = [
     createKey('exact', code),
-    createKey('elements', gs1.elementString),
-    createKey('gs1', gs1.sscc ?? gs1.gtin, gs1.lot, gs1.serialNumber),
+    createKey('text', text),
+    createKey('compactText', compactText),
   ];
+  if (gs1 && !gs1.isAmbiguous) {
+    keys.push(
+      createKey('gs1', gs1.sscc ?? gs1.gtin, gs1.lot, gs1.serialNumber),
+    );
+  }
+  return keys;
+}
+
+function listScannedGs1Keys({ sscc, gtin, lot, serialNumber }) {
+  return compact([sscc, gtin]).flatMap(identifier => [
+    createKey('gs1', identifier, lot, serialNumber),
+    createKey('gs1', identifier, null, serialNumber),
+    createKey('gs1', identifier, lot, null),
+    createKey('gs1', identifier, null, null),
+  ]);
 }
 
 /** Returns the keys that a scanned code satisfies, from the most to the least specific. */
 function listScannedKeys(code) {
-  const content = stripCodeFraming(code);
-  const gs1 = parseGs1Code(content);
-  if (!gs1) {
-    return content === ''
-      ? []
-      : [createKey('exact', code), createTextKey(content)];
+  const { gs1, text, compactText } = normalizeCode(code);
+  if (text === '') {
+    return [];
   }
   return [
     createKey('exact', code),
-    createKey('elements', gs1.elementString),
-    ...[gs1.sscc, gs1.gtin].flatMap(identifier => [
-      createKey('gs1', identifier, gs1.lot, gs1.serialNumber),
-      createKey('gs1', identifier, null, gs1.serialNumber),
-      createKey('gs1', identifier, gs1.lot, null),
-      createKey('gs1', identifier, null, null),
-    ]),
+    createKey('text', text),
+    // Either side may have lost its separators. Codes that have them at different positions differ.
+    createKey('text', compactText),
+    createKey('compactText', text),
+    ...(gs1 ? listScannedGs1Keys(gs1) : []),
   ];
 }
 

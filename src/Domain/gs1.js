@@ -4,9 +4,12 @@ import chunk from 'lodash/chunk';
 const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
 const SSCC_PATTERN = /^\d{18}$/;
 const PARENTHESIZED_IDENTIFIER_PATTERN = /\((\d{2,4})\)/;
-// The path from its primary key (01 or 00) on, then the query.
+// The primary key (01 or 00) with its `/identifier/value` qualifiers, then the query.
 const DIGITAL_LINK_PATTERN =
-  /^https?:\/\/[^?#]*?\/(0[01]\/\d{8,18}(?:\/[^?#]*)?)(?:\?([^#]*))?(?:#|$)/i;
+  /^https?:\/\/[^?#]*?\/(0[01]\/\d{8,18}(?:\/\d{2,4}\/[^/?#]+)*)\/?(?:\?([^#]*))?(?:#|$)/i;
+const QUERY_ELEMENT_PATTERN = /^\d{2,4}=/;
+// An SSCC, a GTIN, a lot, a serial number, a date or a measure.
+const COMMON_ELEMENT_PATTERN = /^((0[01]|10|21)\d+|1[1-7]\d{6}|3[1-6]\d{8})$/;
 
 function hasValidCheckDigit(digits) {
   const weightedSum = [...digits]
@@ -30,6 +33,7 @@ function parseElements(code) {
   if (linkPath) {
     const queryPairs = linkQuery
       .split('&')
+      .filter(parameter => QUERY_ELEMENT_PATTERN.test(parameter))
       .map(parameter => parameter.split('='));
     return [...chunk(linkPath.split('/'), 2), ...queryPairs].map(pair =>
       pair.map(decodeURIComponent),
@@ -61,8 +65,9 @@ function listElements(code) {
 }
 
 /**
- * Returns `{ sscc, gtin, lot, serialNumber, elementString }`, or null when `code` has no valid SSCC
- * or GTIN. `gtin` has 14 digits; `elementString` is every element without separators.
+ * Returns `{ sscc, gtin, lot, serialNumber, elementString, isAmbiguous }`, or null when `code` has no
+ * valid SSCC or GTIN. `gtin` has 14 digits, and `elementString` is every element without separators.
+ * `isAmbiguous` marks an all-digit code that may be a carrier's number, and parse only by chance.
  */
 export function parseGs1Code(code) {
   const elements = listElements(code);
@@ -70,7 +75,11 @@ export function parseGs1Code(code) {
   const sscc = readKey(values.get('00'), SSCC_PATTERN);
   const gtin =
     readKey(values.get('01'), GTIN_PATTERN)?.padStart(14, '0') ?? null;
-  if (!sscc && !gtin) {
+  const primaryKey = values.has('00') ? sscc : gtin;
+  const hasConflictingValues = elements.some(
+    ([identifier, value]) => values.get(identifier) !== value,
+  );
+  if (!primaryKey || hasConflictingValues) {
     return null;
   }
   return {
@@ -79,5 +88,8 @@ export function parseGs1Code(code) {
     lot: values.get('10') ?? null,
     serialNumber: values.get('21') ?? null,
     elementString: elements.flat().join(''),
+    isAmbiguous:
+      /^\d+$/.test(code) &&
+      elements.some(element => !COMMON_ELEMENT_PATTERN.test(element.join(''))),
   };
 }

@@ -1,3 +1,5 @@
+import findLast from 'lodash/findLast';
+import takeWhile from 'lodash/takeWhile';
 import {
   createItemIndex,
   findMatchingItem,
@@ -6,13 +8,25 @@ import {
 } from './barcodeMatching';
 import { MAX_CODE_LENGTH } from './limits';
 
-/** Only serial numbers can prove that two scans of the same product are two parcels. */
-function isDistinctParcel(code, earlierCodes) {
-  const serialNumbers = [code, ...earlierCodes].map(getSerialNumber);
+/**
+ * Only serial numbers can prove that two scans of the same product are two parcels. A decoder that
+ * drops a separator appends the next element to the serial number, so a prefix proves nothing.
+ */
+function areDistinctParcels(...codes) {
+  const [first, second] = codes.map(getSerialNumber);
   return (
-    !serialNumbers.includes(null) &&
-    serialNumbers.lastIndexOf(serialNumbers[0]) === 0
+    first !== null &&
+    second !== null &&
+    !first.startsWith(second) &&
+    !second.startsWith(first)
   );
+}
+
+/** An item that names the scanned serial number excludes those that accept any. */
+function listCandidateItems(code, itemIndex) {
+  const items = listMatchingItems(code, itemIndex);
+  const serializedItems = takeWhile(items, item => getSerialNumber(item.code));
+  return serializedItems.length > 0 ? serializedItems : items;
 }
 
 function classifyExpectedCode(code, { items, itemScans }) {
@@ -21,20 +35,19 @@ function classifyExpectedCode(code, { items, itemScans }) {
     item => item.scannedAt !== null || findScan(item),
   );
   const nextItem = items.find(item => !scannedItems.includes(item)) ?? null;
-  const earlierCodes = scannedItems.map(
-    item => findScan(item)?.code ?? item.code,
-  );
+  const isDistinctFrom = item =>
+    areDistinctParcels(code, findScan(item)?.code ?? item.code);
 
   if (
     nextItem &&
-    (nextItem === items[0] || isDistinctParcel(code, earlierCodes))
+    (nextItem === items[0] || scannedItems.every(isDistinctFrom))
   ) {
     return { type: 'match', code, item: nextItem };
   }
   return {
     type: 'repeat',
     code,
-    item: scannedItems[scannedItems.length - 1],
+    item: findLast(scannedItems, findScan) ?? scannedItems[0],
     nextItem,
   };
 }
@@ -52,7 +65,7 @@ export function classifyCode(code, { itemIndex, isItemExpected, itemScans }) {
   if (code.length > MAX_CODE_LENGTH) {
     return { type: 'tooLong', code };
   }
-  const matchingItems = listMatchingItems(code, itemIndex);
+  const matchingItems = listCandidateItems(code, itemIndex);
   const items = matchingItems.filter(isItemExpected);
   if (items.length > 0) {
     return classifyExpectedCode(code, { items, itemScans });

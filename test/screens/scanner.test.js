@@ -26,6 +26,12 @@ const queryCamera = () => screen.UNSAFE_queryByType('ScannerCamera');
 const showFrame = (...codes) =>
   act(() => queryCamera().props.onCodesScanned(codes));
 
+async function typeCode(code) {
+  fireEvent.press(screen.getByLabelText('Type code'));
+  fireEvent.changeText(screen.getByLabelText('Code on the label'), code);
+  await act(async () => fireEvent.press(screen.getByLabelText('Check code')));
+}
+
 test('announces a match to a screen reader', async () => {
   await openScanner();
 
@@ -63,9 +69,11 @@ test('shows the wrong parcel when a frame also holds a right one', async () => {
 });
 
 test('adds an unknown code as an extra item with its label', async () => {
-  const { backend } = await openScanner();
-  await showFrame('XX');
-  await showFrame('XX');
+  const { backend, services } = await openScanner();
+  for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
+    await showFrame('XX');
+    await act(() => services.clock.advanceTime(250));
+  }
 
   fireEvent.press(screen.getByText('Add as extra item'));
   fireEvent.changeText(
@@ -79,6 +87,30 @@ test('adds an unknown code as an extra item with its label', async () => {
   ]);
 });
 
+test('keeps an unknown typed code in the field', async () => {
+  await openScanner();
+
+  await typeCode('JL-2');
+
+  expect(screen.getByLabelText('Code on the label')).toHaveDisplayValue('JL-2');
+});
+
+test('clears the field after a typed code matches', async () => {
+  await openScanner();
+
+  await typeCode('JL-1');
+
+  expect(screen.getByLabelText('Code on the label')).toHaveDisplayValue('');
+});
+
+test('states the length limit when it refuses a code', async () => {
+  await openScanner();
+
+  await typeCode('X'.repeat(513));
+
+  expect(screen.getByText(/The limit is 512 characters/)).toBeOnTheScreen();
+});
+
 test('stops the camera while the app is in the background', async () => {
   const { services } = await openScanner();
   expect(queryCamera().props.isActive).toBe(true);
@@ -86,6 +118,18 @@ test('stops the camera while the app is in the background', async () => {
   await act(async () => services.appState.setActive(false));
 
   expect(queryCamera().props.isActive).toBe(false);
+});
+
+test('does not report a repeat for a label that is still in view after a pause', async () => {
+  const { services } = await openScanner();
+  await showFrame('JL-1');
+  await act(async () => services.appState.setActive(false));
+  await act(() => services.clock.advanceTime(10_000));
+  await act(async () => services.appState.setActive(true));
+
+  await showFrame('JL-1');
+
+  expect(screen.getByText('Cool box scanned')).toBeOnTheScreen();
 });
 
 test('starts the camera on return from the settings once the permission is granted', async () => {

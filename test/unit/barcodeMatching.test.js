@@ -76,6 +76,27 @@ test.each([
   ['another letter case', 'jl-20481-01', 'JL-20481-01'],
   ['typed digit groups', '3 760123 450027', '3760123450027'],
   ['typed digit groups of a code that is not a GTIN', '12 345', '12345'],
+  [
+    'an SSCC typed without parentheses',
+    '00 3 76123450 00001000 8',
+    '376123450000010008',
+  ],
+  [
+    'a carrier number typed as printed',
+    '1Z 999 AA1 01 2345 6784',
+    '1Z999AA10123456784',
+  ],
+  ['a carrier number stored as printed', '6A12345678901', '6A 1234567890 1'],
+  [
+    'an element string stored without its separators',
+    MEDICINE_CODE,
+    '01030123456789021728013110LOT721SN42',
+  ],
+  [
+    'a Digital Link with a malformed non-GS1 parameter',
+    'https://id.example/01/03012345678902/?discount=10%',
+    '3012345678902',
+  ],
 ])('matches %s', (_description, scannedCode, itemCode) => {
   expect(isMatch(scannedCode, itemCode)).toBe(true);
 });
@@ -107,6 +128,32 @@ test.each([
     'https://shop.example/?next=/01/3012345678902',
     '3012345678902',
   ],
+  [
+    'the same characters in other elements',
+    `010301234567890210121${GS}215`,
+    '(01)03012345678902(10)1(21)215',
+  ],
+  [
+    'two carrier numbers that start like the same SSCC',
+    '007500109981234567858101250',
+    '007500109981234567859101250',
+  ],
+  [
+    'the GTIN of two parcels with invalid SSCCs',
+    '(00)376123450000010009(01)03012345678902',
+    '(00)376123450000010017(01)03012345678902',
+  ],
+  [
+    'a code with two different GTINs',
+    'https://id.example/01/03012345678902?01=00036000291452',
+    '036000291452',
+  ],
+  [
+    'two URLs that only resemble a Digital Link',
+    'https://track.example/2027/01/96385074/parcel/2',
+    'https://track.example/2027/01/96385074/parcel/1',
+  ],
+  ['references with spaces at different positions', 'PAL 1 12', 'PAL 11 2'],
   ['two codes that are empty once stripped', ']C1', ' '],
 ])('does not match %s', (_description, scannedCode, itemCode) => {
   expect(isMatch(scannedCode, itemCode)).toBe(false);

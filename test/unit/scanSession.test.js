@@ -1,61 +1,14 @@
-import { selectLoadingScans } from '../../src/Redux/parcelLookupSlice';
-import { signInOnFakes } from '../helpers/fakeApp';
-import { startApp } from '../helpers/startApp';
-
-const FRAME_INTERVAL_MS = 100;
-const GTIN = '3012345678902';
-
-async function createScannerFixture({
-  codes = ['JL-1', 'JL-2'],
-  isLookup = false,
-} = {}) {
-  const app = await signInOnFakes({
-    missions: [
-      {
-        status: 'in_progress',
-        items: codes.map(code => ({ code, label: 'Parcel' })),
-      },
-      { items: [{ code: 'JL-OTHER', label: 'Parcel' }] },
-    ],
-  });
-  const { controllers, services, missions } = app;
-  services.network.setConnected(false);
-  const session = isLookup
-    ? controllers.parcelLookup.createSession()
-    : controllers.scans.createSession(missions[0].id);
-
-  async function readFrames(...frames) {
-    const results = [];
-    for (const frame of frames) {
-      await services.clock.advanceTime(FRAME_INTERVAL_MS);
-      results.push(...(await session.readFrame(frame)));
-    }
-    return results;
-  }
-
-  async function listQueuedScans() {
-    return (await controllers.sync.queue.listItems()).map(item => item.record);
-  }
-
-  const clearView = () => services.clock.advanceTime(2000);
-  return {
-    ...app,
-    scanSession: session,
-    readFrames,
-    clearView,
-    listQueuedScans,
-  };
-}
+import { createScanSession } from '../../src/Controllers/scanSession';
+import { createItemIndex } from '../../src/Domain/barcodeMatching';
+import { createManualClock } from '../fakes/manualClock';
+import {
+  createScannerFixture,
+  FRAME_INTERVAL_MS,
+  GTIN,
+  repeatFrames,
+} from '../helpers/scannerFixture';
 
 describe('mission scanner', () => {
-  test('counts a label that stays in view once', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    expect(await readFrames(...Array(40).fill(['JL-1']))).toMatchObject([
-      { type: 'match' },
-    ]);
-  });
-
   test('checks off every item of one frame', async () => {
     const { readFrames, listQueuedScans } = await createScannerFixture();
 
@@ -78,65 +31,15 @@ describe('mission scanner', () => {
     expect(await listQueuedScans()).toHaveLength(1);
   });
 
-  test('reports a label that comes back into view as a repeat', async () => {
-    const { readFrames, clearView } = await createScannerFixture();
-    await readFrames(['JL-1']);
-    await clearView();
+  test('saves one scan when a code is typed during its save', async () => {
+    const { scanSession, listQueuedScans } = await createScannerFixture();
 
-    expect(await readFrames(['JL-1'])).toMatchObject([
-      { type: 'repeat', nextItem: null },
+    await Promise.all([
+      scanSession.readFrame(['JL-1']),
+      scanSession.submitTypedCode('JL-1'),
     ]);
-  });
 
-  test('ignores one frame of a misread code before the right one', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    expect(
-      await readFrames(['JL-7'], ['JL-1'], ['JL-1'], ['JL-1']),
-    ).toMatchObject([{ type: 'match' }]);
-  });
-
-  test('reports an unknown code once it is read in consecutive frames', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    expect(await readFrames(['XX'], ['XX'], ['XX'])).toMatchObject([
-      { type: 'unknown', code: 'XX' },
-    ]);
-  });
-
-  test('never reports an unknown code that shared a frame with a match', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    const results = await readFrames(
-      ['ROUTING', 'JL-1'],
-      ...Array(40).fill(['ROUTING']),
-    );
-
-    expect(results).toMatchObject([{ type: 'match' }]);
-  });
-
-  test('does not report an unknown code just after a match', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    expect(
-      await readFrames(['JL-1'], ...Array(10).fill(['ROUTING'])),
-    ).toMatchObject([{ type: 'match' }]);
-  });
-
-  test('reports an unknown parcel that is held after a match has left the view', async () => {
-    const { readFrames } = await createScannerFixture();
-
-    const results = await readFrames(['JL-1'], ...Array(20).fill(['XX']));
-
-    expect(results).toMatchObject([{ type: 'match' }, { type: 'unknown' }]);
-  });
-
-  test('treats two codes of the same item on one label as one scan', async () => {
-    const { readFrames } = await createScannerFixture({ codes: [GTIN, GTIN] });
-
-    expect(
-      await readFrames([GTIN, `https://id.example/01/${GTIN}/21/A`]),
-    ).toMatchObject([{ type: 'match' }]);
+    expect(await listQueuedScans()).toHaveLength(1);
   });
 
   test('names the mission of a parcel that belongs to another one', async () => {
@@ -144,6 +47,20 @@ describe('mission scanner', () => {
 
     expect(await readFrames(['JL-OTHER'])).toMatchObject([
       { type: 'otherMission', item: { missionId: missions[1].id } },
+    ]);
+  });
+
+  test('orders the results of a frame by increasing priority', async () => {
+    const { readFrames, clearView } = await createScannerFixture();
+    await readFrames(['JL-1']);
+    await clearView();
+
+    const results = await readFrames(['JL-OTHER', 'JL-2', 'JL-1']);
+
+    expect(results.map(({ type }) => type)).toEqual([
+      'repeat',
+      'match',
+      'otherMission',
     ]);
   });
 
@@ -168,6 +85,30 @@ describe('mission scanner', () => {
     const results = await readFrames([`010${GTIN}21A`], [`010${GTIN}21B`]);
 
     expect(results).toMatchObject([{ type: 'match' }, { type: 'match' }]);
+  });
+
+  test('does not count a parcel again when a lost separator extends its serial number', async () => {
+    const { readFrames, listQueuedScans } = await createScannerFixture({
+      codes: [GTIN, GTIN],
+    });
+
+    await readFrames(
+      [`010${GTIN}21A10LOT7`],
+      [`https://id.example/01/${GTIN}/10/LOT7/21/A`],
+    );
+
+    expect(await listQueuedScans()).toHaveLength(1);
+  });
+
+  test('names the mission that expects a serial number, although this one expects its GTIN', async () => {
+    const { readFrames } = await createScannerFixture({
+      codes: [GTIN],
+      otherMission: { items: [{ code: `(01)0${GTIN}(21)A` }] },
+    });
+
+    expect(await readFrames([`010${GTIN}21A`])).toMatchObject([
+      { type: 'otherMission' },
+    ]);
   });
 
   test('reports the code of an extra item as a repeat', async () => {
@@ -228,50 +169,51 @@ describe('mission scanner', () => {
   });
 });
 
-describe('parcel lookup', () => {
-  test('finds the mission of any parcel', async () => {
-    const { readFrames, missions } = await createScannerFixture({
-      isLookup: true,
+describe('saving a match', () => {
+  function createSaveFixture() {
+    const clock = createManualClock();
+    const saveMatch = jest.fn();
+    const context = {
+      itemIndex: createItemIndex([
+        { id: 'item', code: 'JL-1', scannedAt: null },
+      ]),
+      isItemExpected: () => true,
+      itemScans: [],
+    };
+    const session = createScanSession({
+      clock,
+      saveMatch,
+      getContext: () => context,
     });
+    return { clock, saveMatch, session };
+  }
 
-    expect(await readFrames(['JL-OTHER'])).toMatchObject([
-      { type: 'match', item: { missionId: missions[1].id } },
-    ]);
+  test('does not report a label again after a slow save', async () => {
+    const { clock, saveMatch, session } = createSaveFixture();
+    saveMatch.mockImplementationOnce(() => clock.advanceTime(3000));
+    await session.readFrame(['JL-1']);
+
+    expect(await session.readFrame(['JL-1'])).toEqual([]);
   });
 
-  test('queues nothing for the server', async () => {
-    const { readFrames, listQueuedScans } = await createScannerFixture({
-      isLookup: true,
-    });
+  test('retries a failed save while the label stays in view', async () => {
+    const { clock, saveMatch, session } = createSaveFixture();
+    saveMatch.mockRejectedValueOnce(new Error('Disk is full'));
+    await expect(session.readFrame(['JL-1'])).rejects.toThrow('Disk is full');
 
-    await readFrames(['JL-1']);
+    for (const frame of repeatFrames(40, ['JL-1'])) {
+      await clock.advanceTime(FRAME_INTERVAL_MS);
+      await session.readFrame(frame);
+    }
 
-    expect(await listQueuedScans()).toEqual([]);
+    expect(saveMatch).toHaveBeenCalledTimes(2);
   });
 
-  test('keeps the parcels seen so far across a restart', async () => {
-    const { readFrames, services, session } = await createScannerFixture({
-      isLookup: true,
-    });
-    await readFrames(['JL-1']);
-    await session.stop();
+  test('does not retry a failed save on the next frame', async () => {
+    const { saveMatch, session } = createSaveFixture();
+    saveMatch.mockRejectedValue(new Error('Disk is full'));
+    await expect(session.readFrame(['JL-1'])).rejects.toThrow('Disk is full');
 
-    const { store } = await startApp(services);
-    await services.clock.advanceTime(0);
-
-    expect(selectLoadingScans(store.getState())).toMatchObject([
-      { code: 'JL-1' },
-    ]);
-  });
-
-  test('drops the checklist on the next day', async () => {
-    const { controllers, readFrames, services, store } =
-      await createScannerFixture({ isLookup: true });
-    await readFrames(['JL-1']);
-    services.clock.setTime(services.clock.now() + 24 * 3_600_000);
-
-    await controllers.parcelLookup.refreshChecklist();
-
-    expect(selectLoadingScans(store.getState())).toEqual([]);
+    expect(await session.readFrame(['JL-1'])).toEqual([]);
   });
 });

@@ -7,6 +7,7 @@ import { Chip } from '../../Components/Chip';
 import { Icon } from '../../Components/Icon';
 import { IconButton } from '../../Components/IconButton';
 import { ListRow } from '../../Components/ListRow';
+import { getPrintableCode } from '../../Domain/barcodeMatching';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useLoadingChecklist } from '../../Hooks/useParcelLookup';
 import { useControllers } from '../../Hooks/useRuntime';
@@ -29,7 +30,7 @@ export const LoadingChecklist = () => {
     <ListRow
       leading={<Icon name="circle-outline" color="textSecondary" />}
       title={item.label || t('items.item')}
-      subtitle={item.code}
+      subtitle={getPrintableCode(item.code)}
       trailing={
         <Chip label={t('mission.title', { sequence: item.mission.sequence })} />
       }

@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../Components/IconButton';
 import { TextField } from '../../Components/TextField';
 
-export const ManualEntry = ({ onSubmit, ...textFieldProps }) => {
+export const ManualEntry = ({ value, onSubmit, ...textFieldProps }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const isEmpty = text.trim() === '';
+  const isEmpty = value.trim() === '';
 
   const handleSubmit = () => {
     if (!isEmpty) {
-      onSubmit(text, { onRecognized: () => setText('') });
+      onSubmit();
     }
   };
 
@@ -23,9 +21,7 @@ export const ManualEntry = ({ onSubmit, ...textFieldProps }) => {
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="done"
-      submitBehavior="submit"
-      value={text}
-      onChangeText={setText}
+      value={value}
       onSubmitEditing={handleSubmit}
       trailing={
         <IconButton

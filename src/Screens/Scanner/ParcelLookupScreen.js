@@ -24,7 +24,9 @@ export const ParcelLookupScreen = ({ navigation }) => {
     }
     return {
       title: t('lookup.found', { mission: missionsById[item.missionId] }),
-      detail: t(`lookup.${type}`, { label: item.label || item.code }),
+      detail: t(`lookup.${type}`, {
+        label: item.label || getPrintableCode(item.code),
+      }),
     };
   };
   const scanner = useScanner({

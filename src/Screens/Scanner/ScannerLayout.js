@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../Components/Button';
 import { BUTTON_WIDTHS, ButtonRow } from '../../Components/ButtonRow';
@@ -45,10 +45,22 @@ export const ScannerLayout = ({
   /** While typing, the panel takes the whole screen, so that it fits above the keyboard. */
   const [isTyping, setIsTyping] = useState(false);
 
-  const { result } = scanner;
+  const { result, resumeFrames } = scanner;
   const showsCamera = isGranted !== false && hasCamera && !isTyping;
   const paddingBottom = Math.max(PANEL_GAP, isAboveTabBar ? 0 : insets.bottom);
   const modeLabel = t(isTyping ? 'scanner.useCamera' : 'scanner.typeCode');
+
+  const toggleTyping = () => {
+    // Without a camera the field stays mounted, and would keep the keyboard open.
+    Keyboard.dismiss();
+    setIsTyping(!isTyping);
+  };
+
+  useEffect(() => {
+    if (isScanning && showsCamera) {
+      resumeFrames();
+    }
+  }, [isScanning, showsCamera, resumeFrames]);
 
   return (
     <Screen style={styles.screen}>
@@ -75,6 +87,8 @@ export const ScannerLayout = ({
         {!showsCamera && (
           <ManualEntry
             autoFocus={isTyping}
+            value={scanner.typedCode}
+            onChangeText={scanner.setTypedCode}
             onFocus={() => setIsTyping(true)}
             onSubmit={scanner.submitCode}
           />
@@ -110,7 +124,7 @@ export const ScannerLayout = ({
               aria-label={modeLabel}
               title={isNarrow && primaryAction ? null : modeLabel}
               style={BUTTON_WIDTHS.narrow}
-              onPress={() => setIsTyping(!isTyping)}
+              onPress={toggleTyping}
             />
           )}
           {primaryAction && (

@@ -6,7 +6,6 @@ import { Button } from '../../Components/Button';
 import { ItemRow } from '../../Components/Mission/ItemRow';
 import { ScreenHeader } from '../../Components/ScreenHeader';
 import { getPrintableCode } from '../../Domain/barcodeMatching';
-import { MAX_CODE_LENGTH } from '../../Domain/limits';
 import { getScanProgress, listMissionItems } from '../../Domain/missionDetails';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useMissionDetails, useMissionsById } from '../../Hooks/useMissions';
@@ -39,7 +38,6 @@ export const ScannerScreen = ({ navigation, route }) => {
       code: getPrintableCode(item?.code ?? code),
       label: item?.label || t(item?.extra ? 'items.extraItem' : 'items.item'),
       mission: missionsById[item?.missionId],
-      maxLength: MAX_CODE_LENGTH,
     };
     return {
       title: t(`scanner.${type}.title`, values),

@@ -1,5 +1,8 @@
+import last from 'lodash/last';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { MAX_CODE_LENGTH } from '../../Domain/limits';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useErrorToast } from '../../Hooks/useErrorToast';
 import { useServices } from '../../Hooks/useRuntime';
@@ -10,14 +13,26 @@ import { SCAN_APPEARANCE } from './scanAppearance';
  * is both shown and announced.
  */
 export const useScanner = ({ createSession, describeResult }) => {
+  const { t } = useTranslation();
   const { vibration } = useServices();
   const showErrorToast = useErrorToast();
   const [session] = useState(createSession);
   const [result, setResult] = useState(null);
+  const [typedCode, setTypedCode] = useState('');
 
   const showResult = scanResult => {
-    const { title, detail } = describeResult(scanResult);
+    const { title, detail } =
+      scanResult.type === 'tooLong'
+        ? t('scanner.tooLong', {
+            returnObjects: true,
+            maxLength: MAX_CODE_LENGTH,
+          })
+        : describeResult(scanResult);
     setResult({ ...scanResult, title, detail });
+    // An unknown code stays in the field, so that a typing mistake can be corrected.
+    if (scanResult.item) {
+      setTypedCode('');
+    }
     vibration.vibrate(SCAN_APPEARANCE[scanResult.type].vibration);
     AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
   };
@@ -26,25 +41,20 @@ export const useScanner = ({ createSession, describeResult }) => {
   const handleFrame = async codes => {
     try {
       const results = await session.readFrame(codes);
-      const mostUrgentResult =
-        results.find(({ type }) => type !== 'match') ?? results.pop();
-      if (mostUrgentResult) {
-        showResult(mostUrgentResult);
+      if (results.length > 0) {
+        showResult(last(results));
       }
     } catch (error) {
+      // The previous parcel's confirmation must not pass for this one's.
+      setResult(null);
       vibration.vibrate('problem');
       showErrorToast(error);
     }
   };
 
-  // An unknown code stays in the field, so that a typing mistake can be corrected.
-  const submitCode = useAsyncAction(async (text, { onRecognized }) => {
-    const typedResult = await session.submitTypedCode(text);
-    showResult(typedResult);
-    if (typedResult.item) {
-      onRecognized();
-    }
-  });
+  const submitCode = useAsyncAction(async () =>
+    showResult(await session.submitTypedCode(typedCode)),
+  );
   const countAnother = useAsyncAction(async () =>
     showResult(await session.countAnotherItem(result)),
   );
@@ -53,6 +63,9 @@ export const useScanner = ({ createSession, describeResult }) => {
     result,
     showResult,
     handleFrame,
+    resumeFrames: session.resumeFrames,
+    typedCode,
+    setTypedCode,
     submitCode: submitCode.run,
     countAnother: countAnother.run,
   };

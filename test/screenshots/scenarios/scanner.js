@@ -1,5 +1,6 @@
 import { openMission, openTile } from '../../e2e/pages/missionPages';
 import { holdLabels, scanItem, typeCode } from '../../e2e/pages/scannerPages';
+import { createDriverDay } from '../../helpers/emulatorFixtures';
 import { createWorkingDay } from '../workingDay';
 
 export async function captureScanner({ phone, capture }) {
@@ -37,6 +38,25 @@ export async function captureScanner({ phone, capture }) {
   await typeCode(phone, coolBox.code);
   await phone.pressButton(t('scanner.useCamera'));
   await capture('scanner-all-scanned');
+}
+
+export async function captureSharedCode({ phone, capture }) {
+  const box = {
+    code: '3760123450027',
+    label: 'Carton de 12 bouteilles de jus de pomme, 75 cl',
+  };
+  const { driver, missions } = await createDriverDay({
+    missions: [{ status: 'in_progress', items: [box, box, box] }],
+  });
+  await phone.signIn(driver);
+  await openMission(phone, missions[0]);
+  await openTile(phone, 'scan');
+  await phone.pressButton(phone.t('scanner.typeCode'));
+  await typeCode(phone, box.code);
+  await phone.pressButton(phone.t('scanner.useCamera'));
+  await holdLabels(phone, { symbology: 'ean13', text: box.code });
+  await phone.showsText(phone.t('scanner.countAnother'));
+  await capture('scanner-count-another');
 }
 
 export async function captureDeniedCamera({ phone, capture }) {
