@@ -44,9 +44,13 @@ export function advanceProgress(previous, { track, destination, fix }) {
     furthestOffsetM - offsetM > WRONG_WAY_DISTANCE_M + fix.accuracyM;
 
   // Leaving the road for the customer's yard or a parking space is an arrival, not a deviation.
+  // A detour can pass the destination, so before the route's end one fix does not prove it.
+  const canBeParking =
+    previous.isNearDestination ||
+    previous.deviationCount + 1 >= OFF_ROUTE_FIX_COUNT;
   const hasArrived = isMatched
     ? outlook.remainingM <= ARRIVAL_DISTANCE_M
-    : isAtDestination({ track, destination, fix });
+    : canBeParking && isAtDestination({ track, destination, fix });
   const isDeviating = !hasArrived && (!isMatched || isWrongWay);
   const deviationCount = isDeviating ? previous.deviationCount + 1 : 0;
   const isOffRoute = deviationCount >= OFF_ROUTE_FIX_COUNT;

@@ -95,6 +95,27 @@ describe('progress', () => {
     });
   });
 
+  test('does not arrive on one inaccurate fix where a detour passes the destination', () => {
+    const track = createTrack(
+      buildRoute([
+        [0, 0],
+        [0, 1000],
+        [100, 1000],
+        [100, 200],
+      ]),
+    );
+
+    expect(
+      getFinalProgress(
+        [
+          [0, 180],
+          [45, 200],
+        ],
+        { track },
+      ).hasArrived,
+    ).toBe(false);
+  });
+
   test('counts parking off the road beside the destination as an arrival', () => {
     expect(
       getFinalProgress([
