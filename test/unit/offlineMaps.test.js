@@ -26,6 +26,7 @@ async function signInWithTiles(missions = DISTANT_MISSIONS) {
     files.contentsByPath.set(path, 'tile');
     return { bytes: tileServer.bytes };
   });
+  jest.spyOn(app.services.database, 'query');
   await app.session.stop();
 
   return {
@@ -193,6 +194,39 @@ describe('tiles', () => {
     );
     expect(new Set(zooms)).toEqual(new Set(['10']));
   });
+});
+
+test('sending a record does not read the cached routes again', async () => {
+  const { controllers, missions, services, runPrefetch } =
+    await signInWithTiles();
+  await runPrefetch();
+  services.database.query.mockClear();
+
+  await controllers.scans.addExtraItem({
+    missionId: missions[0].id,
+    code: 'XX',
+    label: '',
+    entryMethod: 'camera',
+  });
+  await services.clock.advanceTime(MINUTE_MS);
+
+  expect(services.database.query).not.toHaveBeenCalledWith(
+    expect.stringContaining('routeLegs'),
+  );
+});
+
+test('a download that the network interrupted resumes', async () => {
+  const { services, runPrefetch } = await signInWithTiles();
+  services.files.downloadFile.mockImplementationOnce(async () => {
+    services.network.setConnected(false);
+    return { bytes: 1000 };
+  });
+  await runPrefetch();
+
+  services.network.setConnected(true);
+  await runPrefetch();
+
+  expect((await listMapTiles(services.database)).length).toBeGreaterThan(1);
 });
 
 test('a restart downloads nothing again', async () => {

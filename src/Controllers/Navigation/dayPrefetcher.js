@@ -35,7 +35,14 @@ export function createDayPrefetcher(scope, { routeCache, mapTiles }) {
   let completedKeys = null;
   let previousState = null;
 
-  const canContinue = () => selectCanPrefetch(scope.getState());
+  /** Called before each download. A run that it interrupts is incomplete. */
+  function canContinue() {
+    const canPrefetch = selectCanPrefetch(scope.getState());
+    if (!canPrefetch) {
+      completedKeys = null;
+    }
+    return canPrefetch;
+  }
 
   async function listNeededTiles() {
     const routes = await routeCache.listRoutes();
@@ -92,9 +99,10 @@ export function createDayPrefetcher(scope, { routeCache, mapTiles }) {
 
   function handleStoreChange() {
     const state = scope.getState();
-    if (selectCanPrefetch(state) && !selectCanPrefetch(previousState)) {
-      requestPrefetch();
-    } else if (
+    const isUnblocked =
+      selectCanPrefetch(state) && !selectCanPrefetch(previousState);
+    if (
+      isUnblocked ||
       selectMissionsById(state) !== selectMissionsById(previousState)
     ) {
       scheduleRun(PREFETCH_DELAY_MS);
