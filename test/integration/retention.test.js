@@ -103,6 +103,17 @@ test('deletes proofs and their files after a year', async () => {
   expect(listStoredFileKinds(attachments)).toEqual([]);
 });
 
+test('deletes positions when the proof period is 999999 days', async () => {
+  const { driver } = await storeAgedWork({
+    ageDays: 61,
+    employer: { proofRetentionDays: 999_999 },
+  });
+
+  await purgeEmployersOf([driver]);
+
+  expect(await countStoredWork(driver)).toEqual(PROOF_COUNTS);
+});
+
 test('applies each employer’s own periods', async () => {
   const strict = await storeAgedWork({
     ageDays: 31,

@@ -38,6 +38,11 @@ export async function listEmployerIds() {
   return union(...idLists);
 }
 
+// A period such as 999999 days would reach before the earliest Firestore timestamp.
+function getCutoffDate(nowMs, retentionDays) {
+  return new Date(Math.max(0, nowMs - retentionDays * DAY_MS));
+}
+
 async function listEmployerRemovals(employerId, nowMs) {
   const firestore = getFirestore();
   const employer = await firestore
@@ -57,7 +62,7 @@ async function listEmployerRemovals(employerId, nowMs) {
     firestore
       .collection(collectionName)
       .where('employerId', '==', employerId)
-      .where('receivedAt', '<', new Date(nowMs - retentionDays * DAY_MS));
+      .where('receivedAt', '<', getCutoffDate(nowMs, retentionDays));
 
   return [
     ...POSITION_COLLECTIONS.map(name => ({
