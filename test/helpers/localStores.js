@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 export async function listTableNames(database) {
   const rows = await database.query(
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
@@ -21,4 +23,23 @@ export async function readLocalStores({
     settings: [...settings.entries],
     keychain: [...secureStorage.entries],
   });
+}
+
+/** Returns the sorted names of the tables with a row, the directories with a file, and the settings. */
+export async function listUsedStorage({ database, files, settings }) {
+  const tableNames = [];
+  for (const tableName of await listTableNames(database)) {
+    const rows = await database.query(`SELECT 1 FROM ${tableName} LIMIT 1`);
+    if (rows.length > 0) {
+      tableNames.push(tableName);
+    }
+  }
+  const directoryNames = [...files.contentsByPath.keys()].map(path =>
+    path.startsWith('file:') ? 'captures' : path.split('/')[0],
+  );
+  return {
+    tableNames: tableNames.sort(),
+    directoryNames: uniq(directoryNames).sort(),
+    settingKeys: [...settings.entries.keys()].sort(),
+  };
 }

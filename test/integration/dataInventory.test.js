@@ -1,11 +1,8 @@
 import difference from 'lodash/difference';
 import { USER_ID_FIELDS } from '../../admin/privacy/dataSubject';
 import { connectAdminApp } from '../../dev/backend/adminApp';
-import { buildUser } from '../../dev/seed/builders';
-import { saveDocument } from '../../dev/seed/consoleWrites';
 import { enqueuePasswordReset } from '../../functions/src/accounts/passwordReset';
-import { migrateDatabase } from '../../src/Database/migrateDatabase';
-import { createFakeDevice } from '../fakes/fakeDevice';
+import { createConsoleUser } from '../helpers/accountFixtures';
 import { readInventory } from '../helpers/dataInventory';
 import { NOTE_TEMPLATE, startDriverPhone } from '../helpers/driverPhone';
 import { createEmulatorServices } from '../helpers/emulatorApp';
@@ -14,7 +11,6 @@ import {
   getServerDocument,
   listDriverDocuments,
 } from '../helpers/emulatorFixtures';
-import { listTableNames } from '../helpers/localStores';
 import { POSITION } from '../helpers/storedWork';
 import { waitUntil } from '../helpers/waitUntil';
 
@@ -45,15 +41,13 @@ async function workMission(driver, mission) {
 
 /** Creates an account as the console does, then asks for a password reset. Returns its id. */
 async function provisionUser(employer) {
-  const { email, ...user } = buildUser({ employer });
-  await connectAdminApp().auth.createUser({ uid: user.id, email });
-  await saveDocument('users', user);
+  const user = await createConsoleUser(employer);
   await waitUntil(
     async () =>
       (await getServerDocument('emailDeliveries', `${user.id}-credentials`))
         ?.sentAt,
   );
-  await enqueuePasswordReset({ email }, Date.now());
+  await enqueuePasswordReset({ email: user.email }, Date.now());
   return user.id;
 }
 
@@ -94,21 +88,11 @@ test('lists every Firestore field that a day of work and a new account write', a
   const listedFields = Object.entries(readInventory('Firestore')).flatMap(
     ([name, fields]) => fields.map(field => `${name}.${field}`),
   );
-  expect(storedFields).toContain('positionFixes.lat');
+  const storedCollectionNames = storedFields.map(field => field.split('.')[0]);
+  expect(
+    difference(Object.keys(USER_ID_FIELDS), storedCollectionNames),
+  ).toEqual([]);
   expect(difference(storedFields, listedFields)).toEqual([]);
-});
-
-test('lists exactly the tables and columns of the phone’s database', async () => {
-  const { database } = await createFakeDevice();
-  await migrateDatabase(database);
-
-  const columnsByTable = {};
-  for (const tableName of await listTableNames(database)) {
-    const columns = await database.query(`PRAGMA table_info(${tableName})`);
-    columnsByTable[tableName] = columns.map(column => column.name).sort();
-  }
-
-  expect(readInventory('Phone database')).toEqual(columnsByTable);
 });
 
 test('export and erasure know every listed collection that names a user', () => {

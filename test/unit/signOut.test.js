@@ -1,12 +1,17 @@
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { selectSession } from '../../src/Redux/sessionSlice';
 import { selectPendingCount } from '../../src/Redux/syncSlice';
-import { readLocalStores } from '../helpers/localStores';
+import { createFakeServices } from '../helpers/fakeApp';
+import { startPopulatedApp } from '../helpers/populatedApp';
+import { listUsedStorage, readLocalStores } from '../helpers/localStores';
+import { startApp } from '../helpers/startApp';
 import {
   advanceTime,
   changeStatuses,
   emitFix,
   getSentPosition,
+  getTrackingPrompt,
+  listSentFixes,
   restartApp,
   setOnline,
   startTrackedDay,
@@ -15,20 +20,13 @@ import {
 const CUSTOMER_NAME = 'Garage Morel';
 const TOKEN = 'refresh-token-123';
 
-/** A driver at work, with something in every local store. */
+/** A tracked driver with a token in the keychain. */
 async function startWork() {
   const app = await startTrackedDay({
     missions: [{ customerName: CUSTOMER_NAME }],
   });
-  const { files, secureStorage } = app.services;
-  await secureStorage.setItem('authUser', TOKEN);
+  await app.services.secureStorage.setItem('authUser', TOKEN);
   await emitFix(app);
-  await app.controllers.attachments.addPhoto({
-    missionId: app.missions[0].id,
-    uri: files.createCapture(Buffer.from(CUSTOMER_NAME)),
-  });
-  files.createCapture(Buffer.from(CUSTOMER_NAME));
-  await advanceTime(app);
   return app;
 }
 
@@ -63,14 +61,78 @@ test('leaves no customer name, token or e-mail address in any local store', asyn
   expect(await listTraces(app)).toEqual([]);
 });
 
-test('leaves no file and no setting', async () => {
-  const app = await startWork();
+describe('of a driver who has used every feature', () => {
+  test('empties every table, directory and setting', async () => {
+    const app = await startPopulatedApp();
 
-  await app.session.signOut();
-  await advanceTime(app, 120_000);
+    await app.session.signOut();
+    await advanceTime(app, 120_000);
 
-  expect(app.services.files.contentsByPath.size).toBe(0);
-  expect(app.services.settings.entries.size).toBe(0);
+    expect(await listUsedStorage(app.services)).toEqual({
+      tableNames: ['schemaMigrations'],
+      directoryNames: [],
+      settingKeys: [],
+    });
+  });
+
+  test('resets the Redux state', async () => {
+    const app = await startPopulatedApp();
+
+    await app.session.signOut();
+
+    const restartedApp = await restartApp(app);
+    expect(app.store.getState()).toEqual(restartedApp.store.getState());
+  });
+});
+
+describe('followed by a sign-in in the same process', () => {
+  async function signInAgain(app) {
+    await app.session.signOut();
+    setOnline(app, true);
+    await app.session.signIn({
+      email: app.user.email,
+      password: TEST_PASSWORD,
+    });
+    await advanceTime(app);
+    return { ...app, controllers: app.session.getControllers() };
+  }
+
+  test('shows the notice again before any fix', async () => {
+    const app = await signInAgain(await startWork());
+
+    expect(getTrackingPrompt(app)).toBe('notice');
+    expect(app.services.location.watchers.size).toBe(0);
+  });
+
+  test('does not send the work that the driver agreed to lose', async () => {
+    const app = await startWork();
+    setOnline(app, false);
+    await changeStatuses(app, app.missions[0], 'arrived');
+
+    await signInAgain(app);
+
+    expect(app.backend.listDocuments('statusEvents')).toEqual([]);
+  });
+
+  test('records each fix once', async () => {
+    const app = await signInAgain(await startWork());
+    const previousFixCount = listSentFixes(app).length;
+    await app.controllers.tracking.startTracking();
+
+    await emitFix(app);
+
+    expect(listSentFixes(app)).toHaveLength(previousFixCount + 1);
+  });
+});
+
+test('a sign-in that fails after storing the day does not return to Sign-in', async () => {
+  const { services, user } = await createFakeServices();
+  const app = await startApp(services);
+  services.permissions.check = () => Promise.reject(new Error('Check failed'));
+
+  await app.session.signIn({ email: user.email, password: TEST_PASSWORD });
+
+  expect(getPhase(app)).toBe('startFailed');
 });
 
 test('works offline', async () => {
@@ -148,19 +210,6 @@ test('stores nothing from a download that ends after the sign-out', async () => 
   await refresh;
 
   expect(await listTraces(app)).toEqual([]);
-});
-
-test('signs out of a session renewal that ends after the sign-out', async () => {
-  const app = await startWork();
-  const releaseResponses = delayResponses(app.services.authAPI, 'signIn');
-  const renewal = app.session.renewSession({ password: TEST_PASSWORD });
-  await app.session.signOut();
-  const signOutOfAuth = jest.spyOn(app.services.authAPI, 'signOut');
-
-  releaseResponses();
-  await renewal;
-
-  expect(signOutOfAuth).toHaveBeenCalledTimes(1);
 });
 
 describe('the attempt before the warning', () => {

@@ -71,10 +71,8 @@ export async function openPhone({
   onTeardown(watchLoggedProblems(page));
   onTeardown(() => browser.close());
 
-  const requestedOrigins = new Set();
-  page.on('request', request =>
-    requestedOrigins.add(new URL(request.url()).origin),
-  );
+  const requestedUrls = [];
+  page.on('request', request => requestedUrls.push(request.url()));
 
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(
@@ -113,7 +111,7 @@ export async function openPhone({
   return {
     page,
     t,
-    requestedOrigins,
+    requestedUrls,
     getButton,
     getField,
     getText,
