@@ -7,22 +7,15 @@ import { z } from 'zod';
 const MAX_TEXT_LENGTH = 200;
 const DATE_LOCALES = ['en', 'fr'];
 const DATE_SERIAL_EPOCH = '1899-12-30';
+const DATE_FORMATS = ['YYYY M D', 'D M YYYY', 'D MMM YYYY', 'D MMMM YYYY'];
 
-// A spreadsheet may append midnight to a date.
-const DATE_FORMATS = [
-  'YYYY-MM-DD',
-  'YYYY/MM/DD',
-  'DD/MM/YYYY',
-  'D/MM/YYYY',
-  'D/M/YYYY',
-  'DD-MM-YYYY',
-  'DD.MM.YYYY',
-  ...['D', 'DD'].flatMap(day => [
-    `${day} MMM YYYY`,
-    `${day} MMMM YYYY`,
-    `${day}-MMM-YYYY`,
-  ]),
-].flatMap(format => [format, `${format} [00:00]`, `${format} [00:00:00]`]);
+/** Turns "01/02/2028 00:00" into "1 2 2028". A spreadsheet may append midnight to a date. */
+function normalizeDate(text) {
+  return text
+    .replace(/ 00:00(:00)?$/, '')
+    .replace(/[/-]|\.(?=\d)/g, ' ')
+    .replace(/\b0(?=\d)/g, '');
+}
 
 /** Returns a moment, or undefined when `text` is not a date. */
 function parseDate(text) {
@@ -30,14 +23,9 @@ function parseDate(text) {
   if (/^\d{5}$/.test(text)) {
     return moment.utc(DATE_SERIAL_EPOCH).add(Number(text), 'days');
   }
-  for (const format of DATE_FORMATS) {
-    for (const locale of DATE_LOCALES) {
-      const date = moment.utc(text, format, locale, true);
-      if (date.isValid()) {
-        return date;
-      }
-    }
-  }
+  return DATE_LOCALES.map(locale =>
+    moment.utc(normalizeDate(text), DATE_FORMATS, locale, true),
+  ).find(date => date.isValid());
 }
 
 export const dateSchema = z

@@ -62,6 +62,14 @@ test.each([
   ['a date without zeros', CLEAN_FILE.replace('2028-02-01', '1/2/2028')],
   ['an English month name', CLEAN_FILE.replace('2028-02-01', '1 Feb 2028')],
   ['a French month name', CLEAN_FILE.replace('2028-02-01', '01 février 2028')],
+  [
+    'an abbreviated month name',
+    CLEAN_FILE.replace('2028-02-01', '01-févr.-2028'),
+  ],
+  [
+    'a date with dots and midnight',
+    CLEAN_FILE.replace('2028-02-01', '01.02.2028 00:00'),
+  ],
   ['a date serial number', CLEAN_FILE.replace('2028-02-01', '46784')],
   ['units after the numbers', CLEAN_FILE.replace('3.8;19', '3,80 m;19T')],
   ['full-width digits', CLEAN_FILE.replace('3.8', '３．８')],
