@@ -1,21 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import {
-  Camera,
   getDefaultCameraDevice,
   useCameraDevice,
 } from 'react-native-vision-camera';
+import { CameraSession } from './CameraSession';
 
 /** The back camera's preview, feeding one `output` of react-native-vision-camera. */
-export const CameraView = ({
-  output,
-  isActive,
-  isTorchOn = false,
-  onUnavailable,
-}) => {
+export const CameraView = ({ isActive, onUnavailable, ...sessionProps }) => {
   const device = useCameraDevice('back');
-  const cameraRef = useRef(null);
-  const [isRunning, setIsRunning] = useState(false);
 
   const reportMissingDevice = useEffectEvent(() => onUnavailable());
 
@@ -30,32 +22,15 @@ export const CameraView = ({
       });
   }, []);
 
-  // The `torchMode` prop sends its failures to `onError` and is lost when the session restarts.
-  // A torch that fails, as on a hot phone, leaves the camera usable.
-  useEffect(() => {
-    if (isRunning && device?.hasTorch) {
-      cameraRef.current.controller
-        ?.setTorchMode(isTorchOn ? 'on' : 'off')
-        .catch(() => {});
-    }
-  }, [device, isRunning, isTorchOn]);
-
-  if (!device) {
+  // An inactive session is unmounted, not paused. On Android, mounting or unmounting a session
+  // unbinds all the others, so a paused one would resume without frames.
+  if (!device || !isActive) {
     return null;
   }
   return (
-    <Camera
-      ref={cameraRef}
-      style={StyleSheet.absoluteFill}
+    <CameraSession
+      {...sessionProps}
       device={device}
-      outputs={[output]}
-      isActive={isActive}
-      // Android's default SurfaceView ignores rounded corners and screen transitions.
-      implementationMode="compatible"
-      enableNativeTapToFocusGesture
-      allowHapticsAndSystemSoundsPlayback
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
       onError={() => onUnavailable()}
     />
   );

@@ -1,9 +1,10 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import {
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import { AppError } from '../Domain/errors';
 import { CameraView } from './CameraView';
 import { saveResizedPhoto } from './photoResizing';
 
@@ -16,8 +17,13 @@ const OUTPUT_OPTIONS = {
 export const PhotoCamera = ({ ref, isActive, onUnavailable }) => {
   const device = useCameraDevice('back');
   const output = usePhotoOutput(OUTPUT_OPTIONS);
+  const sessionRef = useRef(null);
 
   const capturePhoto = async ({ isFlashOn }) => {
+    // AVFoundation terminates the app on a capture from a session that is not running.
+    if (!sessionRef.current?.isRunning) {
+      throw new AppError('cameraNotReady', 'Camera session is not running');
+    }
     const flashMode = isFlashOn && device?.hasFlash ? 'on' : 'off';
     const photo = await output.capturePhoto({ flashMode }, {});
     try {
@@ -31,6 +37,7 @@ export const PhotoCamera = ({ ref, isActive, onUnavailable }) => {
 
   return (
     <CameraView
+      ref={sessionRef}
       output={output}
       isActive={isActive}
       onUnavailable={onUnavailable}

@@ -67,6 +67,20 @@ describe('ScannerCamera', () => {
     expect(nativeCamera.isRunning).toBe(false);
   });
 
+  test('receives frames again after the camera of another screen unmounts', async () => {
+    const Screens = ({ activeStates }) =>
+      activeStates.map((isActive, index) => (
+        <Scanner key={index} isActive={isActive} />
+      ));
+    await renderAsync(<Screens activeStates={[true]} />);
+    await screen.rerenderAsync(<Screens activeStates={[false, true]} />);
+
+    await screen.rerenderAsync(<Screens activeStates={[true, false]} />);
+    await screen.rerenderAsync(<Screens activeStates={[true]} />);
+
+    expect(nativeCamera.boundOutputs).toContain(nativeCamera.codeOutputs[0]);
+  });
+
   test('ignores a frame that arrives after deactivation', async () => {
     await renderAsync(<Scanner />);
     await screen.rerenderAsync(<Scanner isActive={false} />);
@@ -102,7 +116,7 @@ describe('ScannerCamera', () => {
   });
 
   test('is unavailable when the session cannot start', async () => {
-    nativeCamera.startError = new Error('Camera is disabled by a policy');
+    nativeCamera.openDevice.mockRejectedValue(new Error('Camera is disabled'));
 
     await renderAsync(<Scanner />);
 
@@ -188,6 +202,14 @@ describe('PhotoCamera', () => {
       expect(nativeCamera.capturePhoto).toHaveBeenCalledWith({ flashMode }, {});
     },
   );
+
+  test('rejects with cameraNotReady until the session has started', async () => {
+    nativeCamera.openDevice.mockReturnValue(new Promise(() => {}));
+
+    await expect(capturePhoto()).rejects.toMatchObject({
+      code: 'cameraNotReady',
+    });
+  });
 
   test('reports storageFull when the photo cannot be saved', async () => {
     encodeImage.mockRejectedValue(new Error('write failed: ENOSPC'));

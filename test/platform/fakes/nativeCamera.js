@@ -5,11 +5,13 @@ import { hybridObjects } from './nitroRuntime';
 const createInitialState = () => ({
   device: { id: 'back', position: 'back', hasFlash: true, hasTorch: true },
   isRunning: false,
-  startError: null,
+  openDevice: jest.fn(async () => {}),
   setTorchMode: jest.fn(async () => {}),
   capturePhoto: jest.fn(),
   /** One `{ formats, emitFrame(values) }` per code output that was created. */
   codeOutputs: [],
+  /** The outputs that receive frames. On Android, configuring any session unbinds all the others. */
+  boundOutputs: [],
 });
 
 export const nativeCamera = createInitialState();
@@ -27,13 +29,14 @@ function createSession() {
     return { remove: () => listeners.delete(type) };
   };
   return {
-    configure: async () => [
-      { setTorchMode: nativeCamera.setTorchMode, dispose() {} },
-    ],
+    async configure(connections) {
+      nativeCamera.boundOutputs = connections.flatMap(({ outputs }) =>
+        outputs.map(({ output }) => output),
+      );
+      return [{ setTorchMode: nativeCamera.setTorchMode, dispose() {} }];
+    },
     async start() {
-      if (nativeCamera.startError) {
-        throw nativeCamera.startError;
-      }
+      await nativeCamera.openDevice();
       nativeCamera.isRunning = true;
       listeners.get('started')?.();
     },
