@@ -18,6 +18,17 @@ const TILE_PROPS = {
 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+// Android ignores a polygon's z-index and draws it at 0. React Native also mounts the children in
+// this order, and MapKit draws a remounted overlay on top, so no marker may sort between overlays.
+const Z_INDEXES = {
+  cachedTiles: -2,
+  remoteTiles: -1,
+  tint: 0,
+  routeCasing: 1,
+  route: 2,
+  firstMarker: 3,
+};
+
 // An edge takes the shorter way round the globe, so none spans 180 degrees.
 const WORLD_OUTLINE = [
   ...[-179, 0, 179].map(longitude => ({ latitude: 85, longitude })),
@@ -115,18 +126,18 @@ export const NativeMap = ({
         shouldReplaceMapContent
         urlTemplate={tileSource.urlTemplate}
         tileCachePath={tileSource.cacheUri}
-        zIndex={0}
+        zIndex={Z_INDEXES.cachedTiles}
       />
       <UrlTile
         {...TILE_PROPS}
         urlTemplate={tileSource.urlTemplate}
-        zIndex={1}
+        zIndex={Z_INDEXES.remoteTiles}
       />
       <Polygon
         coordinates={WORLD_OUTLINE}
         fillColor={colors.tileTint}
         strokeWidth={0}
-        zIndex={2}
+        zIndex={Z_INDEXES.tint}
       />
       {routeCoordinates.length > 1 && (
         <>
@@ -134,13 +145,13 @@ export const NativeMap = ({
             coordinates={routeCoordinates}
             strokeColor={colors.routeCasing}
             strokeWidth={ROUTE_CASING_WIDTH}
-            zIndex={3}
+            zIndex={Z_INDEXES.routeCasing}
           />
           <Polyline
             coordinates={routeCoordinates}
             strokeColor={colors.route}
             strokeWidth={ROUTE_WIDTH}
-            zIndex={4}
+            zIndex={Z_INDEXES.route}
           />
         </>
       )}
@@ -151,7 +162,7 @@ export const NativeMap = ({
           accessibilityLabel={marker.label}
           anchor={CENTER_ANCHOR}
           coordinate={convertToCoordinate(marker)}
-          zIndex={index}
+          zIndex={Z_INDEXES.firstMarker + index}
           onPress={() => marker.onPress?.()}
         >
           <View collapsable={false} style={styles.marker}>

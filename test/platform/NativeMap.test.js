@@ -5,10 +5,14 @@ import MapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 import { NativeMap } from '../../src/Platform/NativeMap';
 import { THEMES } from '../../src/Themes/themes';
 
-// The library's own components run; only its native module is absent.
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-
 const CENTER = { lat: 47.2, lon: 2.3 };
+const ROUTE_POINTS = [CENTER, { lat: 47.21, lon: 2.31 }];
+const MARKER = {
+  id: 'pin',
+  ...CENTER,
+  label: 'Mission 1',
+  element: <Text>1</Text>,
+};
 const TILE_SOURCE = {
   urlTemplate: 'https://backend.example/getMapTile/{z}/{x}/{y}',
   cacheUri: 'file:///documents/mapTiles',
@@ -38,6 +42,9 @@ function renderMap(overrides) {
   act(() => screen.root.props.onMapReady({ nativeEvent: {} }));
   return { ...props, map, animateToRegion };
 }
+
+const listZIndexes = type =>
+  screen.UNSAFE_getAllByType(type).map(({ props }) => props.zIndex);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -91,7 +98,7 @@ test('replaces the Apple base map with the cached tiles, which it never writes',
 });
 
 test('draws the route', () => {
-  renderMap({ routePoints: [CENTER, { lat: 47.21, lon: 2.31 }] });
+  renderMap({ routePoints: ROUTE_POINTS });
 
   expect(screen.UNSAFE_getAllByType(Polyline).at(-1).props.coordinates).toEqual(
     [
@@ -101,14 +108,22 @@ test('draws the route', () => {
   );
 });
 
+test('keeps the tiles below the tint, whose z-index is always 0 on Android', () => {
+  renderMap();
+
+  expect(Math.max(...listZIndexes(UrlTile))).toBeLessThan(0);
+});
+
+test('sorts the markers after the route', () => {
+  renderMap({ markers: [MARKER], routePoints: ROUTE_POINTS });
+
+  expect(listZIndexes(Marker)[0]).toBeGreaterThan(
+    Math.max(...listZIndexes(Polyline)),
+  );
+});
+
 test('a press on a marker is not a press on the map', () => {
-  const marker = {
-    id: 'pin',
-    ...CENTER,
-    label: 'Mission 1',
-    element: <Text>1</Text>,
-    onPress: jest.fn(),
-  };
+  const marker = { ...MARKER, onPress: jest.fn() };
   const { map, onPress } = renderMap({ markers: [marker] });
   const pressEvent = { nativeEvent: { action: 'marker-press' } };
 
