@@ -4,7 +4,6 @@ import uniq from 'lodash/uniq';
 import { getErrorCode } from '../../../src/Domain/errors';
 import { isStatusAhead } from '../../../src/Domain/missionStatus';
 import { downloadMedia } from '../driverPhone';
-import { runTeardown } from '../teardown';
 import { DRIVER_ACTIONS, EVENTS } from './scenarioSteps';
 
 const INPUT_REFUSAL_CODES = [
@@ -156,9 +155,11 @@ async function playScenario(target, steps) {
  * did. Every returned count except `actionCount` must be 0.
  */
 export async function runScenario(createTarget, steps) {
+  const target = await createTarget();
   try {
-    return await playScenario(await createTarget(), steps);
+    return await playScenario(target, steps);
   } finally {
-    await runTeardown();
+    await target.phone.getSession().stop();
+    await target.services.database.deleteDatabase();
   }
 }
