@@ -35,13 +35,23 @@ export const dateSchema = z
     z.string('expected a date such as 2027-12-31 or, day first, 31/12/2027'),
   );
 
-export const textSchema = z
+const textSchema = z
   .string()
   .max(MAX_TEXT_LENGTH, `expected at most ${MAX_TEXT_LENGTH} characters`)
-  .refine(
-    text => !/[\p{Cc}\uFFFD]/u.test(text),
-    'has unreadable characters; remove them, or save the file as CSV UTF-8',
-  );
+  .refine(text => !/[\p{Cc}\uFFFD]/u.test(text), {
+    error:
+      'has unreadable characters; remove them, or save the file as CSV UTF-8',
+    abort: true,
+  });
+
+// A symbol, or an accented capital inside a lower-case word.
+const INVALID_NAME_PATTERN =
+  /[^\p{L}\p{M}\p{Zs}\p{Pd}\p{ASCII}’«»]|\p{Ll}(?![A-Z])\p{Lu}|\p{L}(?![A-Z])\p{Lu}\p{Ll}/u;
+
+export const personNameSchema = textSchema.refine(
+  text => !INVALID_NAME_PATTERN.test(text),
+  'has a character that is not part of a name; correct it, or save the file as CSV UTF-8',
+);
 
 export const badgeNumberSchema = textSchema.refine(
   text => !/^\d([.,]\d+)?E\+\d+$/i.test(text),

@@ -7,7 +7,7 @@ import {
   createChoiceSchema,
   createMeasureSchema,
   dateSchema,
-  textSchema,
+  personNameSchema,
 } from './cellSchemas';
 
 const MAX_USER_ID_LENGTH = 128;
@@ -17,7 +17,7 @@ const userInputSchema = z.object({
   id: documentIdSchema.max(MAX_USER_ID_LENGTH).optional(),
   email: emailSchema,
   role: createChoiceSchema(['driver', 'manager']).default('driver'),
-  displayName: textSchema,
+  displayName: personNameSchema,
   employerId: documentIdSchema,
   badgeNumber: badgeNumberSchema.default(null),
   badgePhotoUrl: z

@@ -176,3 +176,33 @@ test.each([
 ])('refuses a file with %s', async (_description, content, expectedMessage) => {
   await expect(readUsers(content)).rejects.toThrow(expectedMessage);
 });
+
+test.each([
+  ['Macintosh', 'L\x8Ea Martin'],
+  ['Macintosh', 'Chlo\x8E Martin'],
+  ['MS-DOS', 'L\x82a Martin'],
+  ['MS-DOS', 'In\x8As Martin'],
+])('refuses the garbled name of a CSV (%s) file: %j', async (_format, name) => {
+  const content = Buffer.from(
+    CLEAN_FILE.replace('Chloé Lecœur', name),
+    'latin1',
+  );
+
+  await expect(readUsers(content)).rejects.toThrow(
+    'save the file as CSV UTF-8',
+  );
+});
+
+test.each([
+  'Jean-Édouard d’Éon',
+  'Hélène LEFÈVRE',
+  'Žofia McDonald (2)',
+  'Nguyễn Thị Ánh',
+  '李 明',
+])('accepts the name %s', async displayName => {
+  const users = await readUsers(
+    CLEAN_FILE.replace('Chloé Lecœur', displayName),
+  );
+
+  expect(users).toMatchObject([{ displayName }]);
+});
