@@ -16,12 +16,13 @@
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-  <!-- Merged from NetInfo, react-native-fs and react-native-keychain, and never used. -->
+  <!-- Unused, and merged from NetInfo, react-native-fs, react-native-keychain and the map's WorkManager. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove" />
 
   <!-- The permissions above would make these required; the app works without each of them. -->
   <uses-feature android:name="android.hardware.camera" android:required="false" />
