@@ -9,6 +9,7 @@ import { runCommand } from '../../dev/runCommand';
 import { openPhone } from '../e2e/pages/phone';
 import { runTeardown } from '../helpers/teardown';
 import { auditScreen } from './auditScreen';
+import { emulateFontScale } from './fontScale';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'screenshots');
@@ -21,6 +22,16 @@ const VARIANTS = {
     language: 'fr',
     colorScheme: 'light',
     viewport: { width: 320, height: 568 },
+  },
+  'large-text-fr': {
+    language: 'fr',
+    colorScheme: 'light',
+    preparePage: page => emulateFontScale(page, 1.5),
+  },
+  'large-en': {
+    language: 'en',
+    colorScheme: 'light',
+    viewport: { width: 430, height: 932 },
   },
 };
 

@@ -51,6 +51,7 @@ function watchLoggedProblems(page) {
 
 /**
  * Opens the app in a new Chromium, as a fresh install. `controls` are the preview's controls.
+ * `preparePage(page)` runs before the app loads.
  * The teardown fails when the app has logged a warning or an error.
  */
 export async function openPhone({
@@ -60,6 +61,7 @@ export async function openPhone({
   deviceScaleFactor = 1,
   controls = {},
   chromiumArguments = [],
+  preparePage,
 } = {}) {
   const browser = await launchChromium(chromiumArguments);
   const page = await browser.newPage({
@@ -81,6 +83,7 @@ export async function openPhone({
     },
     { language, ...controls },
   );
+  await preparePage?.(page);
   await page.goto(`${environment.previewUrl}/app.html`);
 
   const { t } = createTranslator(language);
