@@ -1,4 +1,7 @@
+import lowerCase from 'lodash/lowerCase';
+import upperFirst from 'lodash/upperFirst';
 import { useSyncExternalStore } from 'react';
+import { Section } from './Section';
 
 const VISIBLE_EVENT_COUNT = 6;
 
@@ -16,13 +19,16 @@ export const DeviceEventsSection = () => {
     .slice(-VISIBLE_EVENT_COUNT)
     .reverse();
   return (
-    <section>
-      <h2>Speech, vibration, sharing and calls</h2>
+    <Section
+      icon="message-text-outline"
+      title="Speech, vibration, sharing and calls"
+    >
       {latestEvents.map(({ type, detail }, index) => (
         <p key={eventCount - index}>
-          <code>{type}</code> {JSON.stringify(detail)}
+          <strong>{upperFirst(lowerCase(type))}</strong>{' '}
+          {JSON.stringify(detail)}
         </p>
       ))}
-    </section>
+    </Section>
   );
 };

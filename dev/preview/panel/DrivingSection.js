@@ -1,6 +1,7 @@
 import { DEFAULT_DRIVING_SPEED_KMH, DRIVING_SPEEDS_KMH } from '../drivingSpeed';
 import { setControls } from '../previewControls';
 import { Select, useControls } from './panelInputs';
+import { Section } from './Section';
 
 const SPEED_OPTIONS = Object.fromEntries(
   DRIVING_SPEEDS_KMH.map(speedKmh => [speedKmh, `${speedKmh} km/h`]),
@@ -21,8 +22,7 @@ export const DrivingSection = () => {
   } = useControls();
 
   return (
-    <section>
-      <h2>Driving</h2>
+    <Section icon="steering" title="Driving">
       <label>
         Mission
         <input
@@ -62,6 +62,6 @@ export const DrivingSection = () => {
           ? 'No route from here. Sign in as a driver, check the mission number, and leave airplane mode.'
           : 'To see a recalculation, drive to the depot during guidance.'}
       </p>
-    </section>
+    </Section>
   );
 };

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Checkbox } from './panelInputs';
+import { Section } from './Section';
 
 /** Returns `{ isMoving }`, or null from a server that has no seeded fleet. */
 async function requestSimulation(options) {
@@ -25,8 +26,7 @@ export const FleetSection = () => {
     return null;
   }
   return (
-    <section>
-      <h2>Fleet</h2>
+    <Section icon="truck-outline" title="Fleet">
       <Checkbox
         label="Other drivers move"
         isChecked={simulation.isMoving}
@@ -36,6 +36,6 @@ export const FleetSection = () => {
         They drive to their missions and complete them with proofs. Sign in as
         the fleet manager to follow them.
       </p>
-    </section>
+    </Section>
   );
 };

@@ -1,5 +1,6 @@
 import { setControls } from '../previewControls';
 import { Checkbox, Select, useControls } from './panelInputs';
+import { Section } from './Section';
 
 const BACKEND_FAULTS = {
   none: 'None',
@@ -12,8 +13,7 @@ const BACKEND_FAULTS = {
 export const NetworkSection = () => {
   const { isAirplaneMode, backendFault } = useControls();
   return (
-    <section>
-      <h2>Network</h2>
+    <Section icon="signal-cellular-2" title="Network">
       <Checkbox
         label="Airplane mode"
         isChecked={isAirplaneMode}
@@ -25,6 +25,6 @@ export const NetworkSection = () => {
         options={BACKEND_FAULTS}
         onChange={value => setControls({ backendFault: value })}
       />
-    </section>
+    </Section>
   );
 };

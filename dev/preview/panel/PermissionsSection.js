@@ -1,6 +1,7 @@
 import startCase from 'lodash/startCase';
 import { setControls } from '../previewControls';
 import { Checkbox, useControls } from './panelInputs';
+import { Section } from './Section';
 
 const SYSTEM_SETTINGS_VISIT_MS = 200;
 
@@ -23,8 +24,7 @@ export const PermissionsSection = () => {
   };
 
   return (
-    <section>
-      <h2>Permissions</h2>
+    <Section icon="shield-check-outline" title="Permissions">
       {Object.entries(permissions).map(([permissionName, status]) => (
         <Checkbox
           key={permissionName}
@@ -33,6 +33,6 @@ export const PermissionsSection = () => {
           onChange={isGranted => setPermission(permissionName, isGranted)}
         />
       ))}
-    </section>
+    </Section>
   );
 };

@@ -9,6 +9,7 @@ export const Checkbox = ({ label, isChecked, onChange }) => (
     {label}
     <input
       type="checkbox"
+      role="switch"
       checked={Boolean(isChecked)}
       onChange={event => onChange(event.target.checked)}
     />
@@ -27,4 +28,22 @@ export const Select = ({ label, value, options, onChange }) => (
       ))}
     </select>
   </label>
+);
+
+/** `options` maps each value to its label. */
+export const SegmentedControl = ({ label, value, options, onChange }) => (
+  <div role="group" aria-label={label} className="field">
+    {label}
+    <div className="segments">
+      {Object.entries(options).map(([optionValue, optionLabel]) => (
+        <button
+          key={optionValue}
+          aria-pressed={optionValue === value}
+          onClick={() => onChange(optionValue)}
+        >
+          {optionLabel}
+        </button>
+      ))}
+    </div>
+  </div>
 );

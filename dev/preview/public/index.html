@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Jalon preview</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/logo.svg" />
     <link rel="stylesheet" href="/fonts.css" />
     <link rel="stylesheet" href="/panel.css" />
   </head>
