@@ -69,6 +69,41 @@ test('offers the next mission once this one is closed', async () => {
   expect(screen.getByText('Next: mission 2')).toBeOnTheScreen();
 });
 
+test('ignores the second tap of a double tap on a status button', async () => {
+  const { backend } = await openMission({ status: 'arrived' });
+
+  await pressText('In progress');
+  await pressText('Completed');
+
+  expect(backend.listDocuments('statusEvents')).toMatchObject([
+    { to: 'in_progress' },
+  ]);
+});
+
+test('enables the next status after the double-tap timeout', async () => {
+  const { services } = await openMission({ status: 'arrived' });
+  await pressText('In progress');
+
+  await act(() => services.clock.advanceTime(400));
+
+  expect(screen.getByRole('button', { name: 'Completed' })).toBeEnabled();
+});
+
+test.each([
+  [true, 'Sent to your manager.'],
+  [false, 'Saved here, and sent automatically.'],
+])(
+  'shows the sync state of a completion when isConnected is %s',
+  async (isConnected, expectedMessage) => {
+    const { services } = await openMission({ status: 'in_progress' });
+    await act(async () => services.network.setConnected(isConnected));
+
+    await pressText('Completed');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
+
 test('calls the customer', async () => {
   const { services } = await openMission({ customerPhone: '06 39 98 00 01' });
 

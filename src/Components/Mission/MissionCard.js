@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { RADII } from '../../Themes/metrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { MissionSchedule } from './MissionSchedule';
 
-/** Memoised: keep `onPress` stable. It receives the mission's id. `caption` is an extra line. */
+/** Memoised: keep `onPress` stable. It receives the mission's id. `caption` names its driver. */
 export const MissionCard = memo(function MissionCard({
   mission,
   isLate,
@@ -34,9 +35,16 @@ export const MissionCard = memo(function MissionCard({
             {mission.address}
           </AppText>
           {caption && (
-            <AppText variant="secondaryStrong" color="textSecondary">
-              {caption}
-            </AppText>
+            <View style={styles.caption}>
+              <Icon name="account" size={18} color="accent" />
+              <AppText
+                variant="secondaryStrong"
+                color="accent"
+                style={styles.text}
+              >
+                {caption}
+              </AppText>
+            </View>
           )}
           <MissionSchedule mission={mission} isLate={isLate} />
         </View>
@@ -64,4 +72,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   currentSequence: { backgroundColor: colors.primary },
   text: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 4 },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isClosedStatus } from '../../Domain/missionStatus';
 import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { Banner } from '../Banner';
 
@@ -16,7 +17,7 @@ export const MissionNotes = ({ mission }) => {
       )}
       {mission.instructions !== '' && (
         <Banner
-          tone="warning"
+          tone={isClosedStatus(mission.status) ? 'neutral' : 'warning'}
           icon="information-outline"
           message={mission.instructions}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../Components/Button';
 import { BUTTON_WIDTHS, ButtonRow } from '../../Components/ButtonRow';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
+import { useIsNarrowScreen } from '../../Hooks/useIsNarrowScreen';
 import { useServices } from '../../Hooks/useRuntime';
 import { TrackingLinkButton } from './TrackingLinkButton';
 
@@ -16,6 +17,7 @@ export const ContactActions = ({ mission }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { linking } = useServices();
+  const showsIcons = !useIsNarrowScreen();
   const callCustomer = useAsyncAction(() =>
     linking.openPhoneNumber(mission.customerPhone),
   );
@@ -24,7 +26,7 @@ export const ContactActions = ({ mission }) => {
     <ButtonRow>
       <Button
         {...BUTTON_PROPS}
-        icon="navigation-variant"
+        icon={showsIcons && 'navigation-variant'}
         title={t('mission.navigate')}
         onPress={() =>
           navigation.navigate('Navigation', { missionId: mission.id })
@@ -33,12 +35,16 @@ export const ContactActions = ({ mission }) => {
       {mission.customerPhone && (
         <Button
           {...BUTTON_PROPS}
-          icon="phone"
+          icon={showsIcons && 'phone'}
           title={t('mission.call')}
           onPress={callCustomer.run}
         />
       )}
-      <TrackingLinkButton {...BUTTON_PROPS} mission={mission} />
+      <TrackingLinkButton
+        {...BUTTON_PROPS}
+        icon={showsIcons && 'share-variant'}
+        mission={mission}
+      />
     </ButtonRow>
   );
 };

@@ -10,10 +10,12 @@ import { ScreenHeader } from '../../Components/ScreenHeader';
 import { SyncBadge } from '../../Components/SyncBadge';
 import { isClosedStatus } from '../../Domain/missionStatus';
 import { useMission, useMissionDetails } from '../../Hooks/useMissions';
+import { CompletionBanner } from './CompletionBanner';
 import { ContactActions } from './ContactActions';
 import { NextMissionAction } from './NextMissionAction';
 import { ProofTiles } from './ProofTiles';
 import { StatusActions } from './StatusActions';
+import { StatusSteps } from './StatusSteps';
 
 export const MissionDetailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -39,8 +41,14 @@ export const MissionDetailScreen = ({ route }) => {
         <MissionSummaryCard mission={mission}>
           {!mission.deleted && <ContactActions mission={mission} />}
         </MissionSummaryCard>
+        {mission.status === 'completed' && (
+          <CompletionBanner details={details} />
+        )}
         <MissionNotes mission={mission} />
         <MissionItems mission={mission} details={details} />
+        {!mission.deleted && (
+          <StatusSteps mission={mission} statusEvents={details.statusEvents} />
+        )}
         <MissionProofs mission={mission} details={details} />
       </ScreenContent>
       <ActionBar>

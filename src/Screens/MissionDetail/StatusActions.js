@@ -11,11 +11,14 @@ import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { BlockersSheet } from './BlockersSheet';
 import { ReasonSheet } from './ReasonSheet';
 
+// The next status takes the position of the pressed one, and a status cannot be undone.
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 /** One button for each valid next status of an open mission. */
 export const StatusActions = ({ mission, details }) => {
   const { t } = useTranslation();
   const { missions } = useControllers();
-  const { vibration } = useServices();
+  const { clock, vibration } = useServices();
   const isNarrow = useIsNarrowScreen();
   const [showsBlockers, setShowsBlockers] = useState(false);
   /** 'partial' or 'failed' while the reason sheet is open. */
@@ -27,6 +30,9 @@ export const StatusActions = ({ mission, details }) => {
   const changeStatus = useAsyncAction(async (to, reason) => {
     await missions.changeStatus({ missionId: mission.id, to, reason });
     vibration.vibrate('success');
+    await new Promise(resolve =>
+      clock.setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS),
+    );
   });
 
   const handlePrimaryPress = () => {
@@ -51,6 +57,7 @@ export const StatusActions = ({ mission, details }) => {
             variant={STATUS_APPEARANCE[status].tone}
             title={t(`statusAction.${status}`)}
             style={BUTTON_WIDTHS.narrow}
+            disabled={changeStatus.isRunning}
             onPress={() => setReasonStatus(status)}
           />
         ))}
@@ -58,6 +65,7 @@ export const StatusActions = ({ mission, details }) => {
           icon={isNarrow ? null : STATUS_APPEARANCE[primaryStatus].icon}
           title={t(`statusAction.${primaryStatus}`)}
           style={BUTTON_WIDTHS.wide}
+          disabled={changeStatus.isRunning}
           onPress={handlePrimaryPress}
         />
       </ButtonRow>

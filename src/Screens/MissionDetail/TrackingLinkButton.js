@@ -38,7 +38,6 @@ export const TrackingLinkButton = ({ mission, ...buttonProps }) => {
   return (
     <Button
       {...buttonProps}
-      icon="share-variant"
       title={t('trackingLink.send')}
       isLoading={sendLink.isRunning}
       onPress={sendLink.run}
