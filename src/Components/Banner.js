@@ -25,7 +25,7 @@ export const Banner = ({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[`${tone}Fill`] }, style]}
     >
-      {icon && <Icon name={icon} size={22} color={tone} />}
+      {icon && <Icon scalesWithText name={icon} size={22} color={tone} />}
       <View style={styles.text}>
         {title && (
           <AppText variant="label" color={tone}>

@@ -41,7 +41,7 @@ export const BottomSheet = ({
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, actions && styles.aboveActions]}
       >
         <View style={styles.titles}>
           <AppText role="heading" variant="title">
@@ -79,11 +79,11 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: 8,
     paddingBottom: 12,
   },
+  aboveActions: { paddingBottom: 4 },
   titles: { gap: 2 },
   actions: {
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
-    paddingBottom: 12,
+    paddingVertical: 12,
   },
 }));

@@ -48,6 +48,7 @@ export const Button = ({
           variant={isCompact ? 'secondaryStrong' : 'emphasis'}
           color={content}
           align="center"
+          maxFontSizeMultiplier={isCompact ? 1.5 : 1.3}
           style={styles.title}
         >
           {title}

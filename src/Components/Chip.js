@@ -10,7 +10,7 @@ export const Chip = ({ tone = 'neutral', icon, label, style }) => {
     <View
       style={[styles.chip, { backgroundColor: colors[`${tone}Fill`] }, style]}
     >
-      {icon && <Icon name={icon} size={15} color={tone} />}
+      {icon && <Icon scalesWithText name={icon} size={15} color={tone} />}
       <AppText variant="chip" color={tone} style={styles.label}>
         {label}
       </AppText>

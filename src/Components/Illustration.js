@@ -1,16 +1,19 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { useIsShortScreen } from '../Hooks/useIsShortScreen';
 import { Icon } from './Icon';
 
 /** A roadside marker in a small town. `icon` is drawn on the marker, in the colour of `tone`. */
 export const Illustration = ({ icon, tone = 'accent' }) => {
   const { colors } = useTheme().theme;
+  const scale = useIsShortScreen() ? 0.7 : 1;
   const toneColor = colors[tone];
+  const iconPosition = { left: 94 * scale, top: 48 * scale };
 
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={220} height={148} viewBox="0 0 220 148">
+      <Svg width={220 * scale} height={148 * scale} viewBox="0 0 220 148">
         <Path d="M18 132a92 116 0 0 1 184 0z" fill={colors[`${tone}Fill`]} />
         <Circle cx={172} cy={34} r={12} fill={colors.highlight} />
         <Path
@@ -71,12 +74,17 @@ export const Illustration = ({ icon, tone = 'accent' }) => {
         />
         <Circle cx={110} cy={64} r={28} fill={colors.card} />
       </Svg>
-      <Icon name={icon} size={32} color={tone} style={styles.icon} />
+      <Icon
+        name={icon}
+        size={32 * scale}
+        color={tone}
+        style={[styles.icon, iconPosition]}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: 'center' },
-  icon: { position: 'absolute', left: 94, top: 48 },
+  icon: { position: 'absolute' },
 });

@@ -31,6 +31,7 @@ export const ScreenHeader = ({ title, trailing, isOverlay = false }) => {
         color="onPrimary"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}

@@ -4,6 +4,7 @@ const fixedColors = {
   onHeaderSecondary: '#D6E6F7',
   onHeaderFill: 'rgba(255, 255, 255, 0.16)',
   onHeaderSuccess: '#6FE3A0',
+  onHeaderDanger: '#FF9187',
   onCameraAccent: '#7DB9F5',
   onCameraDanger: '#FF9187',
   cameraScrim: 'rgba(18, 24, 32, 0.6)',

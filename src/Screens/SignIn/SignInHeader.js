@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { Logo } from '../../Components/Logo';
+import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
+// A constant height keeps the fields still when an error appears below them.
+const WINDOW_HEIGHT_RATIO = 0.28;
 
 export const SignInHeader = () => {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isTall = !useIsShortScreen();
+  const minHeight = isTall ? height * WINDOW_HEIGHT_RATIO : 0;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { minHeight }]}>
       <View style={isTall ? styles.brandColumn : styles.brandRow}>
         <Logo size={isTall ? 68 : 44} />
         <AppText
@@ -21,14 +25,18 @@ export const SignInHeader = () => {
           {t('common.appName')}
         </AppText>
       </View>
-      <AppText color="onHeaderSecondary">{t('signIn.tagline')}</AppText>
+      <AppText
+        variant={isTall ? 'body' : 'secondary'}
+        color="onHeaderSecondary"
+      >
+        {t('signIn.tagline')}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   header: {
-    flexGrow: 1,
     justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 24,

@@ -1,7 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import { ProgressBar } from '../../Components/ProgressBar';
-import { isClosedStatus } from '../../Domain/missionStatus';
 
 const MAX_SEGMENT_COUNT = 24;
 
@@ -28,7 +27,7 @@ export const RouteProgress = ({ missions, currentMission, doneCount }) => {
           key={mission.id}
           style={[
             styles.segment,
-            isClosedStatus(mission.status) && styles.doneSegment,
+            styles[mission.status],
             mission === currentMission && styles.currentSegment,
           ]}
         />
@@ -45,6 +44,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 3,
     backgroundColor: colors.onHeaderFill,
   },
-  doneSegment: { backgroundColor: colors.onHeaderSuccess },
+  completed: { backgroundColor: colors.onHeaderSuccess },
+  partial: { backgroundColor: colors.highlight },
+  failed: { backgroundColor: colors.onHeaderDanger },
   currentSegment: { backgroundColor: colors.onPrimary },
 }));

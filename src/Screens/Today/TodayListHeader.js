@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { EmptyState } from '../../Components/EmptyState';
+import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 import { AccessBanner } from '../Account/AccessBanner';
 import { PasswordReminder } from '../Account/PasswordReminder';
 import { TrackingBanner } from '../Tracking/TrackingBanner';
@@ -18,6 +19,7 @@ export const TodayListHeader = ({
   ...toolbarProps
 }) => {
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
   const hasMissions = finishedMissions.length + openCount > 0;
 
   return (
@@ -38,7 +40,7 @@ export const TodayListHeader = ({
           {...toolbarProps}
         />
       ) : (
-        <View style={styles.empty}>
+        <View style={!isShort && styles.empty}>
           <EmptyState
             icon="coffee"
             title={t('today.emptyTitle')}
