@@ -1,11 +1,14 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { selectTrackingPrompt } from '../../src/Redux/trackingSlice';
 import { signInOnFakes } from './fakeApp';
+import { onTeardown } from './teardown';
 
-// The tab navigator sets state from a real timer of this length after it mounts.
-const TAB_BAR_TIMER_MS = 32;
+// Navigators, lists and animations set state from global timers. A real timer fires outside `act`;
+// a fake one fires only while `findBy` or `waitFor` advances it.
+const FAKE_TIMER_OPTIONS = {
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+};
 
 /**
  * Renders the whole app, signed in on fakes, by default with the location notice accepted.
@@ -25,8 +28,9 @@ export async function renderSignedInApp({
   await prepare?.({ services, backend, missions, user, ...app });
   await app.session.stop();
 
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS);
+  onTeardown(jest.useRealTimers);
   render(<App services={services} />);
   await screen.findByText('Settings');
-  await act(() => delay(TAB_BAR_TIMER_MS));
   return { services, backend, missions, user };
 }
