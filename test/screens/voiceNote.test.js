@@ -40,13 +40,14 @@ test('keeps the 40 s recorded before a call', async () => {
   expect(listUploadedContents(backend)).toEqual(['40000 ms']);
 });
 
-test('saves a note under review when the app is backgrounded', async () => {
+test('keeps a note under review unsent when the app is backgrounded', async () => {
   const { backend, services } = await recordFor(5000);
   await pressLabel('Stop recording');
 
   await leaveApp(services);
 
-  expect(listUploadedContents(backend)).toEqual(['5000 ms']);
+  expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  expect(listUploadedContents(backend)).toEqual([]);
 });
 
 test('records while the button is held', async () => {

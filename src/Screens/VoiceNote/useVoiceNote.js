@@ -20,7 +20,7 @@ function getPhase({ isRecording, recording, savedNote }) {
  */
 export const useVoiceNote = missionId => {
   const { attachments } = useControllers();
-  const { appState, vibration } = useServices();
+  const { vibration } = useServices();
   const [progress, setProgress] = useState(NO_PROGRESS);
   const [recording, setRecording] = useState(null);
   const [savedNote, setSavedNote] = useState(null);
@@ -67,15 +67,6 @@ export const useVoiceNote = missionId => {
   };
 
   useEffect(() => stopRecording, [stopRecording]);
-
-  // The system may end a backgrounded app, and a note under review would go with it.
-  useEffect(() =>
-    appState.subscribe(isActive => {
-      if (!isActive && recording) {
-        saveAction.run(recording, () => setAutoSaveReason('interruption'));
-      }
-    }),
-  );
 
   const isRecording = recordAction.isRunning;
   return {
