@@ -5,7 +5,7 @@ import {
   getFormDraftInputs,
 } from '../Database/formDraftsTable';
 import { AppError } from '../Domain/errors';
-import { isStorableKey, listFormFields } from '../Domain/formFields';
+import { listFormFields, parseFormInputs } from '../Domain/formFields';
 import { assertFormSize, fitFormResponse } from '../Domain/formResponse';
 import { getLatestFormResponse } from '../Domain/missionDetails';
 import { selectMissionDetails } from '../Redux/missionsSlice';
@@ -59,34 +59,30 @@ export function createFormController(scope, { sync }) {
     );
   }
 
-  function buildResponse({ missionId, values }) {
+  function buildResponse({ missionId, inputs }) {
     assertMissionOpen(scope.getState(), missionId);
     const template = getTemplate(missionId);
     const details = selectMissionDetails(scope.getState(), missionId);
-    if (!Object.keys(values).every(isStorableKey)) {
-      throw new Error(
-        `Keys of values must come from listFormFields: missionId=${missionId}`,
-      );
-    }
+    const fields = listFormFields(template);
     return fitFormResponse({
       id: uuid.v4(),
       missionId,
       templateId: template.id,
       templateVersion: template.version,
       revision: (getLatestFormResponse(details)?.revision ?? 0) + 1,
-      fields: listFormFields(template),
-      values,
+      fields,
+      values: parseFormInputs(fields, inputs),
       submittedAt: clock.now(),
     });
   }
 
   /**
-   * `values` has the keys of `listFormFields`. Each submission is a new record; the highest
+   * `inputs` has the keys of `listFormFields`. Each submission is a new record; the highest
    * `revision` is the answer.
    */
-  async function submitForm({ missionId, values }) {
+  async function submitForm({ missionId, inputs }) {
     const response = await sync.queue.enqueueRecord('formResponses', () =>
-      buildResponse({ missionId, values }),
+      buildResponse({ missionId, inputs }),
     );
     await scope.runInBackground(() => deleteDraft(missionId));
     return response;

@@ -1,5 +1,6 @@
 import intersection from 'lodash/intersection';
 import { z } from 'zod';
+import { AppError } from './errors';
 import { parseNumberInput } from './numberInput';
 
 // An input is what a field's control holds, null when empty. A value is what a response stores.
@@ -37,7 +38,7 @@ export function isFieldRequired(field) {
 }
 
 /** True when Firestore accepts `key` as the key of a map. */
-export function isStorableKey(key) {
+function isStorableKey(key) {
   const isReserved = key.startsWith('__') && key.endsWith('__');
   return key.length > 0 && key.length <= MAX_KEY_LENGTH && !isReserved;
 }
@@ -96,14 +97,18 @@ export function findInputError(field, input) {
   return isFieldRequired(field) ? 'required' : null;
 }
 
-/** Returns the `values` of a response. An unanswered field has no entry. */
+/** Returns the `values` of a response, or throws `formInvalid`. An unanswered field has no entry. */
 export function parseFormInputs(fields, inputs) {
-  return Object.fromEntries(
-    fields
-      .map(field => [
-        field.key,
-        parseFieldInput(field, readFieldInput(field, inputs)),
-      ])
-      .filter(([, value]) => value !== null),
-  );
+  const entries = fields.map(field => {
+    const input = readFieldInput(field, inputs);
+    const inputError = findInputError(field, input);
+    if (inputError) {
+      throw new AppError(
+        'formInvalid',
+        `Invalid form input: key=${field.key}, inputError=${inputError}`,
+      );
+    }
+    return [field.key, parseFieldInput(field, input)];
+  });
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }

@@ -89,8 +89,8 @@ export async function startDriverPhone(services) {
         code: randomUUID(),
         entryMethod: 'manual',
       }),
-    submitForm: ({ id: missionId }, values = { note: 'Done' }) =>
-      getControllers().forms.submitForm({ missionId, values }),
+    submitForm: ({ id: missionId }, inputs = { note: 'Done' }) =>
+      getControllers().forms.submitForm({ missionId, inputs }),
     addPhoto: ({ id: missionId }, content) =>
       getControllers().attachments.addPhoto({
         missionId,

@@ -17,11 +17,11 @@ async function sendAnswers({ keys, answer }) {
     formTemplate: { name: 'Notes', version: 1, fields },
   });
   const { controllers } = await signInOnEmulators(driver);
-  const values = Object.fromEntries(
+  const inputs = Object.fromEntries(
     listFormFields({ fields }).map(({ key }) => [key, answer]),
   );
 
-  await controllers.forms.submitForm({ missionId: missions[0].id, values });
+  await controllers.forms.submitForm({ missionId: missions[0].id, inputs });
   await controllers.sync.retryNow();
 
   const [response] = await listDriverDocuments('formResponses', driver);

@@ -38,7 +38,7 @@ function listSentValues(backend) {
 function submitWeight({ controllers, missions }) {
   return controllers.forms.submitForm({
     missionId: missions[0].id,
-    values: { weight: 12.5 },
+    inputs: { weight: '12,5' },
   });
 }
 

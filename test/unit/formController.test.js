@@ -3,10 +3,10 @@ import { DELIVERY_CHECK_TEMPLATE } from '../../dev/seed/formTemplates';
 import { signInOnFakes } from '../helpers/fakeApp';
 import { startApp } from '../helpers/startApp';
 
-const VALUES = { temperature: 4, isIntact: true, recipient: 'Le client' };
+const INPUTS = { temperature: '4', isIntact: true, recipient: 'Le client' };
 
 // 400,000 characters, but 1.2 MB in UTF-8.
-const OVERSIZED_VALUES = Object.fromEntries(
+const OVERSIZED_INPUTS = Object.fromEntries(
   times(200, index => [`note${index}`, '€'.repeat(2000)]),
 );
 
@@ -38,7 +38,7 @@ test('a submission deletes the draft', async () => {
   const { forms, missionId } = await createFormFixture();
   await forms.saveDraft({ missionId, inputs: { temperature: '4' } });
 
-  await forms.submitForm({ missionId, values: VALUES });
+  await forms.submitForm({ missionId, inputs: INPUTS });
 
   expect(await forms.loadDraft(missionId)).toBeNull();
 });
@@ -69,8 +69,11 @@ test('a draft does not fill another template', async () => {
 test('a correction is a new record with the next revision', async () => {
   const { forms, missionId, backend, controllers } = await createFormFixture();
 
-  await forms.submitForm({ missionId, values: VALUES });
-  await forms.submitForm({ missionId, values: { ...VALUES, temperature: 6 } });
+  await forms.submitForm({ missionId, inputs: INPUTS });
+  await forms.submitForm({
+    missionId,
+    inputs: { ...INPUTS, temperature: '6' },
+  });
   await controllers.sync.retryNow();
 
   expect(backend.listDocuments('formResponses')).toMatchObject([
@@ -90,7 +93,7 @@ test('a response keeps the version and the labels of the downloaded template', a
   backend.updateMission(missionId, { instructions: 'Edited' });
   await controllers.sync.refreshRoute();
 
-  expect(await forms.submitForm({ missionId, values: VALUES })).toMatchObject({
+  expect(await forms.submitForm({ missionId, inputs: INPUTS })).toMatchObject({
     templateVersion: 1,
     fields: DELIVERY_CHECK_TEMPLATE.fields,
   });
@@ -102,15 +105,22 @@ test('a closed mission refuses a submission', async () => {
   });
 
   await expect(
-    forms.submitForm({ missionId, values: VALUES }),
+    forms.submitForm({ missionId, inputs: INPUTS }),
   ).rejects.toMatchObject({ code: 'missionClosed' });
 });
 
 test('a response that Firestore could not hold is refused', async () => {
-  const { forms, missionId } = await createFormFixture();
+  const fields = Object.keys(OVERSIZED_INPUTS).map(key => ({
+    key,
+    label: 'Note',
+    type: 'text',
+  }));
+  const { forms, missionId } = await createFormFixture({
+    formTemplate: { name: 'Notes', version: 1, fields },
+  });
 
   await expect(
-    forms.submitForm({ missionId, values: OVERSIZED_VALUES }),
+    forms.submitForm({ missionId, inputs: OVERSIZED_INPUTS }),
   ).rejects.toMatchObject({ code: 'formTooLarge' });
 });
 
@@ -118,7 +128,7 @@ test('an oversized draft is refused', async () => {
   const { forms, missionId } = await createFormFixture();
 
   await expect(
-    forms.saveDraft({ missionId, inputs: OVERSIZED_VALUES }),
+    forms.saveDraft({ missionId, inputs: OVERSIZED_INPUTS }),
   ).rejects.toMatchObject({ code: 'formTooLarge' });
 });
 
@@ -128,19 +138,31 @@ test('a template with a megabyte of options can still be answered', async () => 
   const { forms, missionId } = await createFormFixture({
     formTemplate: { name: 'Parts', version: 1, fields: [field] },
   });
-  const values = { part: options[7] };
+  const inputs = { part: options[7] };
 
-  expect(await forms.submitForm({ missionId, values })).toMatchObject({
+  expect(await forms.submitForm({ missionId, inputs })).toMatchObject({
     fields: [{ label: 'Part', options: [] }],
-    values,
+    values: inputs,
   });
 });
 
-test('a key that Firestore reserves never reaches the queue', async () => {
+test('an input of no field is not stored', async () => {
   const { forms, missionId } = await createFormFixture();
-  const values = JSON.parse('{ "__proto__": "text" }');
+  const inputs = { ...INPUTS, __name__: 'text' };
 
-  await expect(forms.submitForm({ missionId, values })).rejects.toThrow(
-    'Keys of values must come from listFormFields',
-  );
+  const { values } = await forms.submitForm({ missionId, inputs });
+
+  expect(Object.keys(values)).toEqual(Object.keys(INPUTS));
+});
+
+test.each([
+  ['a missing required answer', { isIntact: null }],
+  ['an invalid number', { temperature: '12,.,3' }],
+  ['a choice outside the options', { recipient: 'Personne' }],
+])('a submission with %s is refused', async (_description, changes) => {
+  const { forms, missionId } = await createFormFixture();
+
+  await expect(
+    forms.submitForm({ missionId, inputs: { ...INPUTS, ...changes } }),
+  ).rejects.toMatchObject({ code: 'formInvalid' });
 });

@@ -2,6 +2,7 @@ import {
   findInputError,
   listFormFields,
   parseFormInputs,
+  readFieldInput,
 } from '../../src/Domain/formFields';
 
 function buildField(type, overrides) {
@@ -43,7 +44,7 @@ test.each([
 
 test('inputs become typed values, without the unanswered fields', () => {
   const fields = ['text', 'number', 'yes_no', 'multi_choice', 'date'].map(
-    type => buildField(type),
+    type => buildField(type, { required: false }),
   );
   const inputs = {
     text: ' Done ',
@@ -61,13 +62,13 @@ test('inputs become typed values, without the unanswered fields', () => {
 });
 
 test('an input saved for another field type is ignored', () => {
-  expect(parseFormInputs([buildField('text')], { text: true })).toEqual({});
+  expect(readFieldInput(buildField('text'), { text: true })).toBeNull();
 });
 
 test('a key that names an Object member is unanswered until it has an input', () => {
-  const fields = [buildField('text', { key: 'constructor' })];
+  const field = buildField('text', { key: 'constructor' });
 
-  expect(parseFormInputs(fields, {})).toStrictEqual({});
+  expect(readFieldInput(field, {})).toBeNull();
 });
 
 test('only the keys that cannot be stored are replaced by their index', () => {

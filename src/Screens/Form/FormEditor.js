@@ -11,7 +11,7 @@ import { FieldError } from '../../Components/FieldError';
 import { UnsavedProofSheet } from '../../Components/Proofs/UnsavedProofSheet';
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
-import { listFormFields, parseFormInputs } from '../../Domain/formFields';
+import { listFormFields } from '../../Domain/formFields';
 import { useAsyncAction } from '../../Hooks/useAsyncAction';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { useLeaveGuard } from '../../Hooks/useLeaveGuard';
@@ -65,8 +65,8 @@ export const FormEditor = ({
   const leaveGuard = useLeaveGuard(draft.errorCode !== null);
 
   const submitValues = async formValues => {
-    const values = parseFormInputs(fields, getInputsByKey(fields, formValues));
-    await forms.submitForm({ missionId, values });
+    const inputs = getInputsByKey(fields, formValues);
+    await forms.submitForm({ missionId, inputs });
     leaveGuard.leaveScreen();
   };
   const scrollToFirstError = errors => {
