@@ -1,34 +1,37 @@
-import {
-  computeDestinationPoint,
-  getDistance,
-  getGreatCircleBearing,
-} from 'geolib';
 import { findCurrentMission } from '../../src/Domain/missionListing';
 import { getNextStatuses } from '../../src/Domain/missionStatus';
 import { updateMission } from './consoleWrites';
 import { saveDriverPosition } from './driverWrites';
+import { listDrivingPositions } from './drivingPositions';
 import { saveMissionStep } from './missionWork';
 import { SIMULATED_DRIVERS } from './simulatedDrivers';
 
 const STEP_INTERVAL_MS = 10_000;
-const STEP_DISTANCE_M = 70;
 
-function moveTowards(origin, destination) {
-  const { latitude, longitude } = computeDestinationPoint(
-    origin,
-    STEP_DISTANCE_M,
-    getGreatCircleBearing(origin, destination),
-  );
-  return { lat: latitude, lon: longitude };
-}
-
-/** Plays the phone of one result of `seedUser`, from its current mission on. */
+/** Simulates the phone of one result of `seedUser`, from its current mission on. */
 export function createSimulatedPhone({ user, missions }) {
   let position = findCurrentMission(missions);
+  let remainingPositions = [];
 
   function reportPosition() {
     const trackingState = findCurrentMission(missions) ? 'active' : 'finished';
     return saveDriverPosition(user, { ...position, trackingState });
+  }
+
+  async function advanceStatus(mission) {
+    const [status] = getNextStatuses(mission.status);
+    const step = { from: mission.status, to: status, at: new Date() };
+    mission.status = status;
+    await saveMissionStep(mission, step);
+    await updateMission(mission.id, { status });
+
+    const nextMission = findCurrentMission(missions);
+    if (nextMission && nextMission !== mission) {
+      remainingPositions = await listDrivingPositions(user, {
+        origin: mission,
+        destination: nextMission,
+      });
+    }
   }
 
   /** Drives one step towards the current mission or, once there, moves it to its next status. */
@@ -37,15 +40,10 @@ export function createSimulatedPhone({ user, missions }) {
     if (!mission) {
       return;
     }
-    if (getDistance(position, mission) > STEP_DISTANCE_M) {
-      position = moveTowards(position, mission);
+    if (remainingPositions.length > 0) {
+      position = remainingPositions.shift();
     } else {
-      const [status] = getNextStatuses(mission.status);
-      const step = { from: mission.status, to: status, at: new Date() };
-      position = mission;
-      mission.status = status;
-      await saveMissionStep(mission, step);
-      await updateMission(mission.id, { status });
+      await advanceStatus(mission);
     }
     await reportPosition();
   }
@@ -55,7 +53,7 @@ export function createSimulatedPhone({ user, missions }) {
 
 /**
  * Keeps the simulated drivers of `seededUsers` reporting from where they are parked, except the
- * paused and the silent one. While `isMoving` is set, all of them work through their routes.
+ * paused and the stale one. While `isMoving` is set, all of them work through their routes.
  */
 export function startFleetSimulation(seededUsers) {
   const phones = SIMULATED_DRIVERS.map(({ id, position }) => ({
