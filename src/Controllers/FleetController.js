@@ -6,6 +6,7 @@ import {
   getFleetSummary,
 } from '../Database/fleetSummaryTable';
 import { getErrorCode } from '../Domain/errors';
+import { getServerNowMs } from '../Domain/fleetSummary';
 import { MISSION_RECORD_COLLECTIONS } from '../Domain/missionDetails';
 import { getWorkDate } from '../Domain/workDay';
 import {
@@ -15,6 +16,7 @@ import {
   resourceReceived,
   resourceRestored,
   resourcesCleared,
+  selectResource,
   SUMMARY_KEY,
 } from '../Redux/fleetSlice';
 import { selectAccount } from '../Redux/sessionSlice';
@@ -69,20 +71,25 @@ export function createFleetController(scope, { sync }) {
     }
   }
 
-  /** `counter` is a key of COUNTER_STATUSES. `driverId` and `maxCount` are optional. */
-  async function refreshMissionList({ counter, driverId, maxCount }) {
-    await refreshResource(getMissionListKey({ counter, driverId }), () => {
-      const { employer } = selectAccount(scope.getState());
-      const nowMs = clock.now();
-      return fleetAPI.fetchMissions({
-        employerId: employer.id,
-        counter,
-        driverId,
-        maxCount,
-        workDate: getWorkDate(nowMs, employer.timeZone),
-        nowMs,
-      });
+  async function fetchMissionList(listQuery) {
+    const { employer } = selectAccount(scope.getState());
+    const summary = selectResource(scope.getState(), SUMMARY_KEY);
+    // On the phone's clock, the list of a counter could differ from its figure.
+    const nowMs = getServerNowMs(summary, clock.now());
+    const missionList = await fleetAPI.fetchMissions({
+      ...listQuery,
+      employerId: employer.id,
+      workDate: getWorkDate(nowMs, employer.timeZone),
+      nowMs,
     });
+    return { ...missionList, listedAt: nowMs };
+  }
+
+  /** `listQuery.counter` is a key of COUNTER_STATUSES. Its `driverId` and `maxCount` are optional. */
+  async function refreshMissionList(listQuery) {
+    await refreshResource(getMissionListKey(listQuery), () =>
+      fetchMissionList(listQuery),
+    );
   }
 
   async function fetchDriverNames({ mission, details }) {

@@ -28,6 +28,11 @@ export function isPositionStale(ageMs) {
   return ageMs > STALE_POSITION_AGE_MS;
 }
 
+/** Converts the phone's `nowMs` to the clock that computed a summary, which arrived at `receivedAt`. */
+export function getServerNowMs({ data: summary, receivedAt }, nowMs) {
+  return summary ? summary.computedAt + Math.max(0, nowMs - receivedAt) : nowMs;
+}
+
 /** Returns `position` unless it belongs to a work day before that of the driver's `missions`. */
 function getCurrentPosition({ position, missions, timeZone }) {
   if (!position || missions.length === 0) {

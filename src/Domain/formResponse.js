@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { AppError } from './errors';
 import { getLatestFormResponse } from './missionDetails';
 
@@ -38,6 +39,18 @@ export function fitFormResponse(response) {
   const reducedResponse = { ...response, fields };
   assertFormSize(reducedResponse);
   return reducedResponse;
+}
+
+/**
+ * Returns the response that a manager sees, or null. Each driver counts `revision` from 1, so after
+ * a reassignment only the responses of the last driver to submit are compared.
+ */
+export function getReviewedResponse(details) {
+  const lastDriverId = maxBy(details.formResponses, 'submittedAt')?.driverId;
+  const formResponses = details.formResponses.filter(
+    response => response.driverId === lastDriverId,
+  );
+  return getLatestFormResponse({ formResponses });
 }
 
 /** Returns the latest response to the template that `mission` references now, or null. */

@@ -1,3 +1,4 @@
+import min from 'lodash/min';
 import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import {
@@ -56,7 +57,23 @@ const usePolledResource = ({
   return { ...resource, errorCode, refresh };
 };
 
-/** `data` is the result of `buildFleetSummary`. */
+/**
+ * Returns one resource for a screen that shows several: the `data` of the first, the age of the
+ * oldest, the first failure, and a `refresh` of them all.
+ */
+export function combineResources(resources) {
+  return {
+    data: resources[0].data,
+    receivedAt: min(resources.map(({ receivedAt }) => receivedAt)) ?? null,
+    errorCode: resources.find(({ errorCode }) => errorCode)?.errorCode ?? null,
+    refresh: {
+      isRunning: resources.some(({ refresh }) => refresh.isRunning),
+      run: () => resources.forEach(({ refresh }) => refresh.run()),
+    },
+  };
+}
+
+/** `data` is the result of `buildFleetSummary`. It has no coordinates while `isRestored`. */
 export const useFleetSummary = ({ isEnabled } = {}) =>
   usePolledResource({
     key: SUMMARY_KEY,
@@ -64,7 +81,7 @@ export const useFleetSummary = ({ isEnabled } = {}) =>
     isEnabled,
   });
 
-/** `data` is `{ missions, nextMaxCount }`. */
+/** `data` is `{ missions, nextMaxCount, listedAt }`; `listedAt` is on the server's clock. */
 export const useFleetMissions = ({
   counter,
   driverId,
@@ -83,7 +100,7 @@ export const useFleetMissions = ({
 };
 
 /** `data` is `{ mission, details, driverNamesById }`; `mission` is null once it is gone. */
-export const useMissionReview = missionId => {
+export const useMissionReview = (missionId, { isEnabled } = {}) => {
   const { fleet } = useControllers();
   return usePolledResource({
     key: getMissionReviewKey(missionId),
@@ -92,5 +109,6 @@ export const useMissionReview = missionId => {
       [fleet, missionId],
     ),
     intervalMs: REVIEW_REFRESH_INTERVAL_MS,
+    isEnabled,
   });
 };

@@ -1,10 +1,5 @@
+import { getServerNowMs } from '../Domain/fleetSummary';
 import { useNowMs } from './useNowMs';
 
-/**
- * Returns the current time on the clock that computed the fleet `summary`, so that the age of a
- * position is right on a phone whose clock is not.
- */
-export const useServerNowMs = ({ data, receivedAt }) => {
-  const nowMs = useNowMs();
-  return data ? data.computedAt + Math.max(0, nowMs - receivedAt) : nowMs;
-};
+/** Returns the server's time, so that the age of a position is right on a phone whose clock is not. */
+export const useServerNowMs = summary => getServerNowMs(summary, useNowMs());

@@ -18,7 +18,13 @@ export const fleetSlice = createSlice({
     /** Like `resourceReceived` for a stored copy, which never replaces a response. */
     resourceRestored(state, { payload: { key, data, receivedAt } }) {
       if (!state[key]?.data) {
-        state[key] = { ...EMPTY_RESOURCE, ...state[key], data, receivedAt };
+        state[key] = {
+          ...EMPTY_RESOURCE,
+          ...state[key],
+          data,
+          receivedAt,
+          isRestored: true,
+        };
       }
     },
     resourceFailed(state, { payload: { key, errorCode } }) {

@@ -1,9 +1,15 @@
 import times from 'lodash/times';
+import { connectAdminApp } from '../../dev/backend/adminApp';
 import { saveAttachment } from '../../dev/seed/driverWrites';
-import { drawSignature } from '../../dev/seed/proofFiles';
+import { drawPhoto, drawSignature } from '../../dev/seed/proofFiles';
+import { getRemoteKey } from '../../functions/src/media/mediaVolume';
 import { systemClock } from '../../src/Platform/systemClock';
 import { createFakeFleet } from '../fakes/fakeFleet';
-import { createDriverDay, createManager } from '../helpers/emulatorFixtures';
+import {
+  createDriverDay,
+  createManager,
+  listDriverDocuments,
+} from '../helpers/emulatorFixtures';
 import { createFleet, waitForFleetTotal } from '../helpers/fleetFixtures';
 import {
   getCounter,
@@ -56,6 +62,31 @@ test('the review shows a signature from the server with the name of its signer',
 
   expect(await phone.showsText(/Camille Roy/)).toBe(true);
   expect((await download).headers()['content-type']).toBe('image/png');
+});
+
+test('the open viewer shows a photo once its upload ends', async () => {
+  const { manager, drivers } = await createFleet([
+    { route: { missionCount: 1 } },
+  ]);
+  const [{ user: driver, missions }] = drivers;
+  await saveAttachment(missions[0], {
+    kind: 'photo',
+    content: drawPhoto(1),
+    remoteKey: null,
+  });
+  const [photo] = await listDriverDocuments('attachments', driver);
+  const phone = await openPhone();
+  await phone.signIn(manager);
+  await openMissionReview(phone, { driver, mission: missions[0] });
+  await phone.pressButton(/^Photo 1,/);
+  await phone.showsText(/Still on its way/);
+  const download = phone.page.waitForResponse(/downloadMedia/);
+
+  await connectAdminApp()
+    .firestore.doc(`attachments/${photo.id}`)
+    .update({ remoteKey: getRemoteKey(photo) });
+
+  expect((await download).headers()['content-type']).toBe('image/jpeg');
 });
 
 test('a driver shown on the map has pins that open their missions', async () => {

@@ -1,9 +1,12 @@
 import times from 'lodash/times';
+import { ERASED_DRIVER_ID } from '../../admin/privacy/dataSubject';
 import { connectAdminApp } from '../../dev/backend/adminApp';
+import { MEDIA_DIRECTORY } from '../../dev/backend/localEnvironment';
 import { updateMission } from '../../dev/seed/consoleWrites';
 import { applyMissionChange } from '../../functions/src/fleet/driverProgress';
 import { computeFleetSummary } from '../../functions/src/fleet/summary';
 import { addDays, getWorkDayEndMs } from '../../src/Domain/workDay';
+import { runAdminCommand } from '../helpers/adminCommand';
 import {
   createDriverDay,
   createUser,
@@ -143,6 +146,47 @@ test('a mission moved to another date counts on that date only', async () => {
 
   expect((await getDriverCounts(driver)).total).toBe(0);
   expect((await getDriverCounts(driver, tomorrowMs)).total).toBe(1);
+});
+
+test('a mission moved to today from a date whose document has expired counts', async () => {
+  const { driver, mission } = await createCountedDay([{ status: 'failed' }]);
+  await applyMissionChange(
+    await changeMission(mission, { date: addDays(mission.date, -7) }),
+  );
+  for (const { id } of await listDriverDocuments('driverProgress', driver)) {
+    await connectAdminApp().firestore.doc(`driverProgress/${id}`).delete();
+  }
+
+  await applyMissionChange(
+    await changeMission(mission, { date: mission.date, status: 'planned' }),
+  );
+
+  expect(await getDriverCounts(driver)).toMatchObject({ total: 1, planned: 1 });
+});
+
+test('the missions of an erased driver count once, under no name', async () => {
+  const { employer, driver } = await createCountedDay([
+    { status: 'completed' },
+    {},
+  ]);
+
+  await runAdminCommand([
+    'erase-user',
+    driver.id,
+    '--yes',
+    '--media-directory',
+    MEDIA_DIRECTORY,
+  ]);
+  await waitForFleetTotal(employer, 2);
+
+  const { drivers } = await computeFleetSummary(employer.id, Date.now());
+  expect(drivers).toMatchObject([
+    {
+      id: ERASED_DRIVER_ID,
+      displayName: null,
+      counts: { completed: 1, planned: 1 },
+    },
+  ]);
 });
 
 test('after midnight only the started mission of yesterday still counts', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { AppError } from '../../src/Domain/errors';
 import { createFakeFleet } from '../fakes/fakeFleet';
 import { createManualClock } from '../fakes/manualClock';
 import { renderSignedInApp } from '../helpers/renderApp';
@@ -8,12 +9,16 @@ const NOW_MS = createManualClock().now();
 const MINUTE_MS = 60_000;
 const LIVE_DRIVER = { displayName: 'Awa Diallo', missions: [{}], position: {} };
 
-async function renderBoard(drivers = [LIVE_DRIVER]) {
+const TIMEOUT_ERROR = new AppError('timeout', 'Request timed out');
+
+/** `prepare` receives the app and the `fleet` of an earlier run. */
+async function renderBoard(drivers = [LIVE_DRIVER], { prepare } = {}) {
   const clock = createManualClock();
   const fleet = createFakeFleet({ clock, drivers });
   const { services } = await renderSignedInApp({
     user: { role: 'manager', displayName: 'Claire Dubois' },
     services: { clock, fleetAPI: fleet.fleetAPI },
+    prepare: app => prepare?.({ ...app, fleet }),
   });
   const advanceTime = durationMs => act(() => clock.advanceTime(durationMs));
   return { fleet, services, advanceTime };
@@ -33,7 +38,7 @@ async function openMap() {
 }
 
 describe('Fleet board', () => {
-  test('tells a pause, tracking off, a finished day and a silent phone apart', async () => {
+  test('distinguishes paused, off, finished and stale tracking', async () => {
     await renderBoard([
       { missions: [{}], position: { trackingState: 'paused' } },
       { missions: [{}], position: { trackingState: 'off' } },
@@ -96,8 +101,33 @@ describe('Fleet board', () => {
     expect(await screen.findByText('Karim Bensaïd')).toBeOnTheScreen();
     expect(screen.queryByText('Awa Diallo')).toBeNull();
   });
+});
 
-  test('asks for more missions at the end of a counter list', async () => {
+describe('Mission lists', () => {
+  test('shows the time of a stale list while its refresh is pending', async () => {
+    const { fleet, advanceTime } = await renderBoard();
+    fireEvent.press(screen.getByText('1 planned'));
+    await screen.findByTestId('mission-card');
+    fireEvent.press(screen.getByLabelText('Back'));
+    await advanceTime(3 * MINUTE_MS);
+    fleet.fleetAPI.fetchMissions = () => new Promise(() => {});
+
+    fireEvent.press(screen.getByText('1 planned'));
+
+    expect(screen.getByText(/^Last updated .*10:42$/)).toBeOnTheScreen();
+  });
+
+  test('shows the time of the driver progress when only the summary fails', async () => {
+    const { fleet } = await renderBoard();
+    jest.spyOn(fleet.fleetAPI, 'fetchSummary').mockRejectedValue(TIMEOUT_ERROR);
+
+    fireEvent.press(screen.getByText('Awa Diallo'));
+    await screen.findByTestId('mission-card');
+
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+  });
+
+  test('requests more missions at the end of a counter list', async () => {
     const { fleet, advanceTime } = await renderBoard([
       { missions: times(60, () => ({})) },
     ]);
@@ -126,6 +156,47 @@ describe('Driver map', () => {
     expect(
       await screen.findByLabelText('Awa Diallo, no recent position'),
     ).toBeOnTheScreen();
+  });
+
+  test('shows the time of the mission pins when only their refresh fails', async () => {
+    const { fleet, advanceTime } = await renderBoard();
+    await openMap();
+    jest
+      .spyOn(fleet.fleetAPI, 'fetchMissions')
+      .mockRejectedValue(TIMEOUT_ERROR);
+
+    await advanceTime(30_000);
+
+    expect(screen.getByText(/^Last updated .*10:42$/)).toBeOnTheScreen();
+  });
+
+  test('shows no located count after an offline restart', async () => {
+    const { advanceTime } = await renderBoard([LIVE_DRIVER], {
+      async prepare({ controllers, fleet }) {
+        await controllers.fleet.refreshSummary();
+        fleet.errorCode = 'offline';
+      },
+    });
+
+    fireEvent.press(screen.getByText('Map'));
+    await advanceTime(0);
+
+    expect(screen.getByText('This could not be loaded')).toBeOnTheScreen();
+    expect(screen.queryByText('0 drivers located')).toBeNull();
+  });
+
+  test('refreshes the drivers of an open cluster', async () => {
+    const { fleet, advanceTime } = await renderBoard([
+      LIVE_DRIVER,
+      { missions: [{}, {}], position: {} },
+    ]);
+    await openMap();
+    fireEvent.press(await screen.findByLabelText('2 drivers'));
+
+    fleet.missions[1].status = 'completed';
+    await advanceTime(30_000);
+
+    expect(screen.getByText('1/2')).toBeOnTheScreen();
   });
 
   test('shows only the pins of the selected driver past 300 missions', async () => {
@@ -185,7 +256,35 @@ describe('Mission review', () => {
     expect(screen.getByText('Captured by Karim Bensaïd')).toBeOnTheScreen();
   });
 
-  test('says so when the mission is deleted while it is open', async () => {
+  test('shows the answer of the new driver after a reassignment', async () => {
+    const { fleet } = await renderBoard();
+    const buildResponse = (note, responseFields) => ({
+      id: note,
+      fields: [{ key: 'note', label: 'Note', type: 'text' }],
+      values: { note },
+      ...responseFields,
+    });
+    fleet.missions[0].details = {
+      formResponses: [
+        buildResponse('Part missing', {
+          driverId: 'karim',
+          revision: 2,
+          submittedAt: NOW_MS - MINUTE_MS,
+        }),
+        buildResponse('Repaired', {
+          driverId: fleet.drivers[0].id,
+          revision: 1,
+          submittedAt: NOW_MS,
+        }),
+      ],
+    };
+
+    await openReview(fleet);
+
+    expect(screen.getByText('Repaired')).toBeOnTheScreen();
+  });
+
+  test('shows a notice when the open mission is deleted', async () => {
     const { fleet, advanceTime } = await renderBoard();
     await openReview(fleet);
 

@@ -87,6 +87,19 @@ test('ignores a response that arrives after a later one', async () => {
   expect(getSummary(app).data.counts.failed).toBe(1);
 });
 
+test('lists missions at the server time when the phone clock is behind', async () => {
+  const { app, fleet, clock } = await signInWithSummary();
+  const serverNowMs = clock.now() + 20 * 60_000;
+  const summary = { ...getSummary(app).data, computedAt: serverNowMs };
+  jest.spyOn(fleet.fleetAPI, 'fetchSummary').mockResolvedValue(summary);
+  const fetchMissions = jest.spyOn(fleet.fleetAPI, 'fetchMissions');
+  await app.controllers.fleet.refreshSummary();
+
+  await app.controllers.fleet.refreshMissionList({ counter: 'delayed' });
+
+  expect(fetchMissions.mock.calls).toMatchObject([[{ nowMs: serverNowMs }]]);
+});
+
 test('sign-out leaves no fleet data in memory or on disk', async () => {
   const { app, fleet } = await signInWithSummary();
   await app.controllers.fleet.refreshMissionList({ counter: 'total' });

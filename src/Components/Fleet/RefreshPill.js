@@ -15,8 +15,8 @@ function getIconProps(errorCode) {
     : { icon: 'refresh' };
 }
 
-/** The age of a fleet `resource`. A tap calls `onPress`, by default its refresh. */
-export const RefreshPill = ({ resource, onPress = resource.refresh.run }) => {
+/** The age of a fleet `resource`. A tap refreshes it. */
+export const RefreshPill = ({ resource }) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const nowMs = useNowMs(AGE_UPDATE_INTERVAL_MS);
@@ -37,7 +37,7 @@ export const RefreshPill = ({ resource, onPress = resource.refresh.run }) => {
       label={refresh.isRunning ? t('fleet.updating') : age}
       aria-label={t('fleet.refreshLabel', { age })}
       aria-busy={refresh.isRunning}
-      onPress={onPress}
+      onPress={refresh.run}
     />
   );
 };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { getTemplateResponse } from '../../Domain/formResponse';
 import {
-  getLatestFormResponse,
-  listAttachmentsOfKind,
-} from '../../Domain/missionDetails';
+  getReviewedResponse,
+  getTemplateResponse,
+} from '../../Domain/formResponse';
+import { listAttachmentsOfKind } from '../../Domain/missionDetails';
 import { useAccount } from '../../Hooks/useSession';
 import { SectionTitle } from '../SectionTitle';
 import { FormCard } from './FormCard';
@@ -22,7 +22,7 @@ export const MissionProofs = ({ mission, details }) => {
     mission.signatureRequired && signatures.length === 0;
   // The manager also sees the answers to a template that the mission no longer references.
   const response = isManager
-    ? getLatestFormResponse(details)
+    ? getReviewedResponse(details)
     : getTemplateResponse(mission, details);
   const hasForm = Boolean(response ?? mission.formTemplateId);
 

@@ -2,12 +2,16 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../Components/EmptyState';
-import { RefreshFailureBanner } from '../../Components/Fleet/RefreshFailureBanner';
 import { RefreshPill } from '../../Components/Fleet/RefreshPill';
 import { ResourcePlaceholder } from '../../Components/Fleet/ResourcePlaceholder';
+import { StaleDataBanner } from '../../Components/Fleet/StaleDataBanner';
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { TabHeader } from '../../Components/TabHeader';
-import { useFleetMissions, useFleetSummary } from '../../Hooks/useFleet';
+import {
+  combineResources,
+  useFleetMissions,
+  useFleetSummary,
+} from '../../Hooks/useFleet';
 import { useServerNowMs } from '../../Hooks/useServerNowMs';
 import { FleetMap } from './FleetMap';
 
@@ -15,10 +19,18 @@ import { FleetMap } from './FleetMap';
 const MAX_FLEET_PIN_COUNT = 300;
 const EMPTY_LIST = [];
 
+/** A summary restored from SQLite has no coordinates, and would read as "no driver located". */
+const useLocatedSummary = () => {
+  const summary = useFleetSummary();
+  return summary.isRestored
+    ? { ...summary, data: null, receivedAt: null }
+    : summary;
+};
+
 /** The selected driver is the route's `driverId` parameter, so that other screens can set it. */
 export const DriverMapScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const summary = useFleetSummary();
+  const summary = useLocatedSummary();
   const serverNowMs = useServerNowMs(summary);
 
   const { drivers = EMPTY_LIST, counts } = summary.data ?? {};
@@ -39,13 +51,13 @@ export const DriverMapScreen = ({ navigation, route }) => {
   });
   const missions = (showsMissions && missionList.data?.missions) || EMPTY_LIST;
   const resources = showsMissions ? [summary, missionList] : [summary];
+  const mapResource = combineResources(resources);
   const pendingResource = resources.find(({ data }) => !data);
 
   const selectDriver = useCallback(
     driverId => navigation.setParams({ driverId }),
     [navigation],
   );
-  const refreshMap = () => resources.forEach(({ refresh }) => refresh.run());
 
   return (
     <Screen>
@@ -56,9 +68,9 @@ export const DriverMapScreen = ({ navigation, route }) => {
             : t('tabs.FleetBoard')
         }
         title={t('tabs.DriverMap')}
-        trailing={<RefreshPill resource={summary} onPress={refreshMap} />}
+        trailing={<RefreshPill resource={mapResource} />}
       />
-      <RefreshFailureBanner resource={summary} style={styles.notice} />
+      <StaleDataBanner resource={mapResource} style={styles.notice} />
       {locatedDrivers.length + missions.length > 0 ? (
         <FleetMap
           locatedDrivers={locatedDrivers}

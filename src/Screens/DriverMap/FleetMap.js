@@ -38,7 +38,7 @@ export const FleetMap = ({
   const [zoom, setZoom] = useState(MIN_TILE_ZOOM);
   const [camera, setCamera] = useState(null);
   const [fittedSubject, setFittedSubject] = useState(null);
-  const [clusterDrivers, setClusterDrivers] = useState(null);
+  const [clusterDriverIds, setClusterDriverIds] = useState(null);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
 
   const fitCamera = () => {
@@ -57,11 +57,11 @@ export const FleetMap = ({
     if (splitZoom) {
       setCamera({ center: { lat, lon }, zoom: splitZoom });
     } else {
-      setClusterDrivers(drivers);
+      setClusterDriverIds(new Set(drivers.map(({ id }) => id)));
     }
   }, []);
   const selectClusterDriver = driver => {
-    setClusterDrivers(null);
+    setClusterDriverIds(null);
     onSelectDriver(driver.id);
   };
 
@@ -126,12 +126,12 @@ export const FleetMap = ({
           />
         )}
       </View>
-      {clusterDrivers && (
+      {clusterDriverIds && (
         <ClusterSheet
-          drivers={clusterDrivers}
+          drivers={locatedDrivers.filter(({ id }) => clusterDriverIds.has(id))}
           serverNowMs={serverNowMs}
           onSelect={selectClusterDriver}
-          onClose={() => setClusterDrivers(null)}
+          onClose={() => setClusterDriverIds(null)}
         />
       )}
       {isLegendOpen && <LegendSheet onClose={() => setIsLegendOpen(false)} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
-import { RefreshFailureBanner } from '../../Components/Fleet/RefreshFailureBanner';
+import { StaleDataBanner } from '../../Components/Fleet/StaleDataBanner';
 import { IconButton } from '../../Components/IconButton';
 import { AccessBanner } from '../Account/AccessBanner';
 import { PasswordReminder } from '../Account/PasswordReminder';
@@ -14,7 +14,7 @@ export const FleetListHeader = ({ summary, onSearch }) => {
   return (
     <View>
       <AccessBanner style={styles.notice} />
-      <RefreshFailureBanner resource={summary} style={styles.notice} />
+      <StaleDataBanner resource={summary} style={styles.notice} />
       <PasswordReminder style={styles.notice} />
       {data?.counts.total > 0 && (
         <View style={styles.toolbar}>

@@ -6,7 +6,11 @@ import { DriverProgress } from '../../Components/Fleet/DriverProgress';
 import { Screen } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
 import { sortMissions } from '../../Domain/missionListing';
-import { useFleetMissions, useFleetSummary } from '../../Hooks/useFleet';
+import {
+  combineResources,
+  useFleetMissions,
+  useFleetSummary,
+} from '../../Hooks/useFleet';
 import { useServerNowMs } from '../../Hooks/useServerNowMs';
 import { FleetMissionList } from './FleetMissionList';
 
@@ -20,18 +24,13 @@ export const DriverMissionsScreen = ({ navigation, route }) => {
   const driver = summary.data?.drivers.find(({ id }) => id === driverId);
   const showOnMap = () =>
     navigation.popTo('Tabs', { screen: 'DriverMap', params: { driverId } });
-  const refreshScreen = () => {
-    summary.refresh.run();
-    missionList.refresh.run();
-  };
 
   return (
     <Screen>
       <ScreenHeader title={t('fleet.driverMissions.title')} />
       <FleetMissionList
-        resource={missionList}
+        resource={combineResources([missionList, summary])}
         missions={sortMissions(missionList.data?.missions ?? [])}
-        onRefresh={refreshScreen}
         header={
           driver && (
             <Card style={styles.driver}>

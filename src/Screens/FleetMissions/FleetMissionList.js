@@ -4,11 +4,10 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../Components/EmptyState';
-import { RefreshFailureBanner } from '../../Components/Fleet/RefreshFailureBanner';
 import { ResourcePlaceholder } from '../../Components/Fleet/ResourcePlaceholder';
+import { StaleDataBanner } from '../../Components/Fleet/StaleDataBanner';
 import { MissionCard } from '../../Components/Mission/MissionCard';
 import { isMissionLate } from '../../Domain/missionStatus';
-import { useNowMs } from '../../Hooks/useNowMs';
 import { SCREEN_MARGIN } from '../../Themes/metrics';
 
 // A mission that a refresh adds at the top must come into view.
@@ -25,7 +24,6 @@ export const FleetMissionList = ({
 }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const nowMs = useNowMs();
 
   const openMission = useCallback(
     missionId => navigation.navigate('MissionReview', { missionId }),
@@ -37,7 +35,7 @@ export const FleetMissionList = ({
     <View style={styles.row}>
       <MissionCard
         mission={mission}
-        isLate={isMissionLate(mission, nowMs)}
+        isLate={isMissionLate(mission, resource.data.listedAt)}
         caption={getCaption?.(mission)}
         onPress={openMission}
       />
@@ -56,7 +54,7 @@ export const FleetMissionList = ({
       onRefresh={resource.refresh.run}
       ListHeaderComponent={
         <>
-          <RefreshFailureBanner resource={resource} style={styles.notice} />
+          <StaleDataBanner resource={resource} style={styles.notice} />
           {header && <View style={styles.row}>{header}</View>}
         </>
       }

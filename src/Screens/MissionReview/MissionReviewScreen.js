@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../Components/EmptyState';
-import { RefreshFailureBanner } from '../../Components/Fleet/RefreshFailureBanner';
 import { ResourcePlaceholder } from '../../Components/Fleet/ResourcePlaceholder';
+import { StaleDataBanner } from '../../Components/Fleet/StaleDataBanner';
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
 import { useMissionReview } from '../../Hooks/useFleet';
@@ -34,7 +34,7 @@ export const MissionReviewScreen = ({ route }) => {
           />
         }
       >
-        <RefreshFailureBanner resource={review} />
+        <StaleDataBanner resource={review} />
         {!review.data && <ResourcePlaceholder resource={review} />}
         {mission && <MissionReview {...review.data} />}
         {mission === null && (

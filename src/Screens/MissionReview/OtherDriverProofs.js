@@ -2,11 +2,11 @@ import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../Components/Banner';
-import { getLatestFormResponse } from '../../Domain/missionDetails';
+import { getReviewedResponse } from '../../Domain/formResponse';
 
 /** Returns `{ driverId, kind }` for each proof that the review shows. */
 function listProofs(details) {
-  const formResponse = getLatestFormResponse(details);
+  const formResponse = getReviewedResponse(details);
   return [
     ...details.itemScans.map(({ driverId }) => ({ driverId, kind: 'scan' })),
     ...details.attachments,

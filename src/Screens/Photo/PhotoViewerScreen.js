@@ -7,6 +7,7 @@ import { IconButton } from '../../Components/IconButton';
 import { AttachmentImage } from '../../Components/Proofs/AttachmentImage';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { PhotoLayout } from './PhotoLayout';
+import { useRefreshedPhotos } from './useRefreshedPhotos';
 
 const renderPhoto = ({ photo, label, style }) => (
   <AttachmentImage
@@ -21,10 +22,10 @@ const renderPhoto = ({ photo, label, style }) => (
 const renderNoIndicator = () => null;
 
 export const PhotoViewerScreen = ({ route }) => {
-  const { photos, initialIndex } = route.params;
+  const photos = useRefreshedPhotos(route.params.photos);
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const [photoIndex, setPhotoIndex] = useState(initialIndex);
+  const [photoIndex, setPhotoIndex] = useState(route.params.initialIndex);
   const [pageSize, setPageSize] = useState(null);
 
   // With a size, ImageViewer does not load `url`, which leaves the loading to AttachmentImage.

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 import { updateMission } from '../../../dev/seed/consoleWrites';
 import {
@@ -74,6 +75,17 @@ export async function captureBoard({ phone, capture }) {
     new RegExp(` · .*${t('format.minutes', { minutes: '1[23]' })}`),
   );
   await capture('fleet-board-offline');
+}
+
+export async function captureStaleBoard({ phone, capture }) {
+  const { manager, drivers } = await createFleet(DRIVER_SEEDS.slice(3));
+  await phone.signIn(manager);
+  await phone.showsText(drivers[0].user.displayName);
+
+  await phone.page.route(/getFleetSummary/, noop);
+  await phone.setControls({ clockOffsetMs: 12 * 60_000 });
+  await phone.showsText(phone.t('fleet.updating'));
+  await capture('fleet-board-updating');
 }
 
 export async function captureEmptyFleet({ phone, capture }) {
