@@ -12,11 +12,11 @@ async function fetchTile(tile) {
   return { status, headers, body: Buffer.from(await response.arrayBuffer()) };
 }
 
-test('serves a 512 px PNG', async () => {
+test('serves a 512 px JPEG', async () => {
   const { headers, body } = await fetchTile(DEPOT_TILE);
 
   const image = await loadImage(body);
-  expect(headers.get('content-type')).toBe('image/png');
+  expect(headers.get('content-type')).toBe('image/jpeg');
   expect([image.width, image.height]).toEqual([512, 512]);
 });
 

@@ -52,7 +52,7 @@ function encodeHeader(sections, entries) {
       isClustered,
       Compression.Gzip,
       Compression.None,
-      TileType.Png,
+      TileType.Jpeg,
       minZoom,
       maxZoom,
     ],
@@ -61,7 +61,7 @@ function encodeHeader(sections, entries) {
   return header;
 }
 
-/** Encodes `{ z, x, y, image }` PNG tiles. With no leaf directory, it holds a few thousand. */
+/** Encodes `{ z, x, y, image }` JPEG tiles. With no leaf directory, it holds a few thousand. */
 export function encodePmtiles(tiles) {
   const entries = sortBy(
     tiles.map(tile => ({

@@ -16,6 +16,8 @@ const FONT_DIRECTORY = path.join(
 );
 const TILE_POINTS = 256;
 const PIXEL_RATIO = 2;
+// JPEG encodes much faster than PNG, which shortens the first start.
+const JPEG_QUALITY = 95;
 // A wide stroke or a label reaches this many points beyond its own coordinates.
 const OVERDRAW_POINTS = 80;
 const SIGN_RADIUS = 11;
@@ -88,7 +90,7 @@ function paintLabel(context, { text, style, point, angle }, viewport) {
   context.restore();
 }
 
-/** Returns `renderTile({ z, x, y })`, which resolves to a 512 px PNG. */
+/** Returns `renderTile({ z, x, y })`, which resolves to a 512 px JPEG. */
 export function createTileRenderer() {
   for (const fontName of ['Inter-Medium', 'Inter-SemiBold']) {
     GlobalFonts.registerFromPath(
@@ -129,6 +131,6 @@ export function createTileRenderer() {
         paintLabel(context, label, viewport);
       }
     }
-    return canvas.encode('png');
+    return canvas.encode('jpeg', JPEG_QUALITY);
   };
 }
