@@ -2,6 +2,7 @@ import round from 'lodash/round';
 
 const INSTRUCTION_LEAD_S = 7;
 const MIN_INSTRUCTION_DISTANCE_M = 60;
+const ROUNDABOUT_EXIT_DISTANCE_M = 20;
 const ALERT_LEAD_S = 35;
 const MIN_ALERT_DISTANCE_M = 300;
 const DEPARTURE_DISTANCE_M = 50;
@@ -18,6 +19,13 @@ export function roundDistance(distanceM) {
   return { value: round(distanceM / 1000, decimalCount), unit: 'kilometres' };
 }
 
+function getInstructionDistanceM({ type }, speedMPerS) {
+  // Any earlier, "Exit the roundabout" would be spoken in front of another exit.
+  return type === 'roundaboutExit'
+    ? ROUNDABOUT_EXIT_DISTANCE_M
+    : Math.max(MIN_INSTRUCTION_DISTANCE_M, speedMPerS * INSTRUCTION_LEAD_S);
+}
+
 /**
  * Returns what to say at `progress`, or null. The caller says each `id` once. An advance alert has
  * the `distanceM` to its manoeuvre.
@@ -30,10 +38,7 @@ export function getDuePrompt({ maneuvers }, progress) {
     id: `instruction-${index}`,
     text: maneuvers[index].spokenInstruction,
   });
-  const instructionDistanceM = Math.max(
-    MIN_INSTRUCTION_DISTANCE_M,
-    speedMPerS * INSTRUCTION_LEAD_S,
-  );
+  const instructionDistanceM = getInstructionDistanceM(maneuver, speedMPerS);
   const alertDistanceM = Math.max(
     MIN_ALERT_DISTANCE_M,
     speedMPerS * ALERT_LEAD_S,

@@ -191,6 +191,23 @@ describe('prompts', () => {
     ]);
   });
 
+  test.each([
+    [50, undefined],
+    [15, 'Instruction 1.'],
+  ])(
+    'give a roundabout exit only after the earlier exits: %d m before it',
+    (distanceM, expectedText) => {
+      const maneuvers = TRACK.maneuvers.with(1, {
+        ...TRACK.maneuvers[1],
+        type: 'roundaboutExit',
+        spokenAlert: null,
+      });
+      const progress = getFinalProgress([[0, 1000 - distanceM]]);
+
+      expect(getDuePrompt({ maneuvers }, progress)?.text).toBe(expectedText);
+    },
+  );
+
   test('name no turn while the vehicle is away from the route', () => {
     expect(
       getDuePrompt(
