@@ -1,10 +1,9 @@
-import { decode } from '@googlemaps/polyline-codec';
 import { getDistance } from 'geolib';
+import { decodeRoutePoints } from '../../../src/Domain/routeTrack';
 import { convertManeuver } from './maneuvers';
 import { findEndRestrictions } from './restrictions';
 import { getCostingFields } from './vehicle';
 
-const POLYLINE_PRECISION = 6;
 const VALHALLA_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
 // By default Valhalla snaps a location to a road up to 35 km away.
@@ -54,10 +53,7 @@ async function findPath(engine, { origin, destination }, requestFields) {
 }
 
 function convertPath(path, { destination }) {
-  const points = decode(path.shape, POLYLINE_PRECISION).map(([lat, lon]) => ({
-    lat,
-    lon,
-  }));
+  const points = decodeRoutePoints({ polyline: path.shape });
   const route = {
     polyline: path.shape,
     distanceM: Math.round(path.summary.length * 1000),
