@@ -98,7 +98,7 @@ test('asks before Back drops a draft that could not be saved', async () => {
 test('starts a correction from the submitted answers', async () => {
   await renderForm([WEIGHT_FIELD], { prepare: submitWeight });
 
-  await pressText('Correct answers');
+  await pressText('Edit answers');
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('12.5');
 });
@@ -114,7 +114,7 @@ test('offers no correction once the mission is closed', async () => {
   await pressTile('Form');
 
   expect(screen.getByText('12.5')).toBeOnTheScreen();
-  expect(screen.queryByText('Correct answers')).toBeNull();
+  expect(screen.queryByText('Edit answers')).toBeNull();
 });
 
 test('explains a required field of an unknown type and submits without it', async () => {

@@ -7,6 +7,7 @@ import { Avatar } from '../Avatar';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
+import { useAgeFormatter } from './useAgeFormatter';
 
 const ACTIVITY_APPEARANCE = {
   live: { icon: 'crosshairs-gps', color: 'textSecondary' },
@@ -23,6 +24,7 @@ const ACTIVITY_APPEARANCE = {
 export const DriverProgress = ({ driver, serverNowMs }) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const formatAge = useAgeFormatter();
   const { counts, activity, currentCustomerName, positionAt } = driver;
 
   const displayName = driver.displayName ?? t('fleet.unknownDriver');
@@ -31,6 +33,7 @@ export const DriverProgress = ({ driver, serverNowMs }) => {
   const activityText = t(`fleet.activity.${activity}`, {
     context: currentCustomerName ? 'onSite' : undefined,
     customerName: currentCustomerName,
+    age: positionAt && formatAge(serverNowMs - positionAt),
     duration: positionAt && formatDuration(serverNowMs - positionAt),
   });
 
@@ -66,7 +69,13 @@ export const DriverProgress = ({ driver, serverNowMs }) => {
           />
         )}
         <View style={styles.activity}>
-          <Icon name={icon} size={16} color={color} style={styles.icon} />
+          <Icon
+            scalesWithText
+            name={icon}
+            size={16}
+            color={color}
+            style={styles.icon}
+          />
           <AppText variant="secondary" color={color} style={styles.caption}>
             {activityText}
           </AppText>

@@ -1,10 +1,10 @@
+import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../Hooks/useFormatters';
 import { useNowMs } from '../../Hooks/useNowMs';
 import { HeaderPill } from '../HeaderPill';
+import { useAgeFormatter } from './useAgeFormatter';
 
 const AGE_UPDATE_INTERVAL_MS = 1_000;
-const JUST_NOW_AGE_MS = 5_000;
 
 function getIconProps(errorCode) {
   if (errorCode === 'offline') {
@@ -18,23 +18,19 @@ function getIconProps(errorCode) {
 /** The age of a fleet `resource`. A tap refreshes it. */
 export const RefreshPill = ({ resource }) => {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const formatAge = useAgeFormatter();
   const nowMs = useNowMs(AGE_UPDATE_INTERVAL_MS);
   const { receivedAt, errorCode, refresh } = resource;
 
   if (receivedAt === null) {
     return null;
   }
-  const ageMs = nowMs - receivedAt;
-  const age =
-    ageMs < JUST_NOW_AGE_MS
-      ? t('fleet.justNow')
-      : t('fleet.age', { duration: formatDuration(ageMs) });
+  const age = formatAge(nowMs - receivedAt);
 
   return (
     <HeaderPill
       {...getIconProps(errorCode)}
-      label={refresh.isRunning ? t('fleet.updating') : age}
+      label={refresh.isRunning ? t('fleet.updating') : upperFirst(age)}
       aria-label={t('fleet.refreshLabel', { age })}
       aria-busy={refresh.isRunning}
       onPress={refresh.run}
