@@ -1,5 +1,6 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../Hooks/useIsNarrowScreen';
 import { RADII } from '../Themes/metrics';
 import { AppText } from './AppText';
 import { GradientIcon } from './GradientIcon';
@@ -10,11 +11,12 @@ import { Touchable } from './Touchable';
 export const ActionTile = ({ icon, label, badge, ...touchableProps }) => {
   const { colors } = useTheme().theme;
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Touchable
       aria-label={badge ? `${label}, ${badge.description}` : label}
-      style={styles.tile}
+      style={[styles.tile, !isNarrow && styles.equalWidth]}
       {...touchableProps}
     >
       <View>
@@ -49,6 +51,7 @@ export const ActionTile = ({ icon, label, badge, ...touchableProps }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  equalWidth: { flexBasis: 0 },
   badge: {
     position: 'absolute',
     top: -8,

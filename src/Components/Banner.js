@@ -7,7 +7,10 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-/** A tinted notice. `action` is `{ label, onPress }`. A 'danger' banner is announced as an alert. */
+/**
+ * A tinted notice. `children` replace `message`, and `action` is `{ label, onPress }`. A 'danger'
+ * banner is announced as an alert.
+ */
 export const Banner = ({
   tone = 'accent',
   icon,
@@ -16,6 +19,7 @@ export const Banner = ({
   action,
   onDismiss,
   style,
+  children,
 }) => {
   const { t } = useTranslation();
   const { colors } = useTheme().theme;
@@ -32,9 +36,11 @@ export const Banner = ({
             {title}
           </AppText>
         )}
-        <AppText variant="notice" color={tone}>
-          {message}
-        </AppText>
+        {children ?? (
+          <AppText variant="notice" color={tone}>
+            {message}
+          </AppText>
+        )}
         {action && (
           <Touchable style={styles.action} onPress={action.onPress}>
             <AppText variant="label" color={tone} style={styles.actionLabel}>

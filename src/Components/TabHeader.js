@@ -15,6 +15,7 @@ export const TabHeader = ({ overline, title, trailing, children }) => {
             variant="secondary"
             color="onHeaderSecondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
           >
             {overline}
           </AppText>

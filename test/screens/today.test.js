@@ -32,6 +32,15 @@ test('finds a customer typed without accents', async () => {
   expect(screen.queryByText('Garage Morel')).toBeNull();
 });
 
+test('replaces "Synced" once the session has expired', async () => {
+  const { backend } = await renderSignedInApp();
+  backend.setFailure('sessionExpired');
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Refresh')));
+
+  expect(await screen.findByText('Not syncing')).toBeOnTheScreen();
+});
+
 test('summarises the day once every mission is closed', async () => {
   await renderSignedInApp({ missions: [{ status: 'completed' }] });
 

@@ -13,7 +13,7 @@ import { emulateFontScale } from './fontScale';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'screenshots');
-const LAYOUT_SETTLE_MS = 400;
+const LAYOUT_SETTLE_MS = 600;
 
 const VARIANTS = {
   'light-en': { language: 'en', colorScheme: 'light' },

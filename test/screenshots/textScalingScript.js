@@ -12,24 +12,30 @@ function getTextProps(element) {
   return fiber.memoizedProps;
 }
 
-function scaleText(element) {
-  const {
-    style,
-    allowFontScaling = true,
-    maxFontSizeMultiplier = Infinity,
-  } = getTextProps(element);
-  if (!allowFontScaling) {
-    return;
-  }
-  const multiplier = Math.min(window.fontScale, maxFontSizeMultiplier);
-  const flatStyle = Object.assign({}, ...[style].flat(Infinity));
-  for (const property of ['fontSize', 'lineHeight']) {
-    if (flatStyle[property]) {
-      element.style[property] = `${flatStyle[property] * multiplier}px`;
-    }
-  }
+function buildScalingRule(element, index) {
+  const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
+    getTextProps(element);
+  const multiplier = allowFontScaling
+    ? Math.min(window.fontScale, maxFontSizeMultiplier)
+    : 1;
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  return `[data-text-index="${index}"] {
+    font-size: calc(${fontSize} * ${multiplier}) !important;
+    line-height: calc(${lineHeight} * ${multiplier}) !important;
+  }`;
 }
 
-new MutationObserver(() =>
-  document.querySelectorAll('[dir=auto], [dir=auto] span').forEach(scaleText),
-).observe(document, { childList: true, subtree: true });
+const scalingSheet = new CSSStyleSheet();
+document.adoptedStyleSheets.push(scalingSheet);
+
+new MutationObserver(() => {
+  const elements = [
+    ...document.querySelectorAll('[dir=auto], [dir=auto] span'),
+  ];
+  elements.forEach((element, index) => {
+    element.dataset.textIndex = index;
+  });
+  // The sheet is emptied first, so that getComputedStyle() returns the unscaled sizes.
+  scalingSheet.replaceSync('');
+  scalingSheet.replaceSync(elements.map(buildScalingRule).join(''));
+}).observe(document, { childList: true, characterData: true, subtree: true });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isClosedStatus } from '../../Domain/missionStatus';
+import { isClosedStatus, isReasonRequired } from '../../Domain/missionStatus';
 import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { Banner } from '../Banner';
 
@@ -8,10 +8,11 @@ export const MissionNotes = ({ mission }) => {
   const { t } = useTranslation();
   return (
     <>
-      {mission.statusReason && (
+      {isReasonRequired(mission.status) && Boolean(mission.statusReason) && (
         <Banner
-          {...STATUS_APPEARANCE[mission.status]}
-          title={t('mission.reason')}
+          tone={STATUS_APPEARANCE[mission.status].tone}
+          icon="alert-circle"
+          title={t(`mission.${mission.status}Title`)}
           message={mission.statusReason}
         />
       )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BottomSheet } from '../../Components/BottomSheet';
 import { Button } from '../../Components/Button';
 import { ChoiceTile } from '../../Components/ChoiceTile';
@@ -29,13 +29,16 @@ const REASON_ICONS = {
 
 // The saved reason is the tile's label followed by the note.
 const MAX_NOTE_LENGTH = MAX_REASON_LENGTH - 50;
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 export const ReasonSheet = ({ status, onConfirm, onClose }) => {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const [reasonKey, setReasonKey] = useState(null);
   const [note, setNote] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const label =
     reasonKey && reasonKey !== 'other' ? t(`reasons.${reasonKey}`) : '';
   const reason = [label, note.trim()].filter(Boolean).join(' — ');
@@ -76,7 +79,7 @@ export const ReasonSheet = ({ status, onConfirm, onClose }) => {
             icon={icon}
             label={t(`reasons.${key}`)}
             isSelected={key === reasonKey}
-            style={styles.tile}
+            style={hasTwoColumns ? styles.halfTile : styles.fullTile}
             onPress={() => setReasonKey(key)}
           />
         ))}
@@ -94,5 +97,6 @@ export const ReasonSheet = ({ status, onConfirm, onClose }) => {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexBasis: '45%', flexGrow: 1, minHeight: 68 },
+  fullTile: { width: '100%' },
+  halfTile: { flexBasis: '45%', flexGrow: 1, minHeight: 68 },
 });

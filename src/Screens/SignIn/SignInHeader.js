@@ -5,7 +5,7 @@ import { Logo } from '../../Components/Logo';
 import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 
 // A constant height keeps the fields still when an error appears below them.
-const WINDOW_HEIGHT_RATIO = 0.28;
+const WINDOW_HEIGHT_RATIO = 0.3;
 
 export const SignInHeader = () => {
   const { t } = useTranslation();

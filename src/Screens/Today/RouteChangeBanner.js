@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../Components/AppText';
 import { Banner } from '../../Components/Banner';
+import { Icon } from '../../Components/Icon';
 import { sortMissions } from '../../Domain/missionListing';
 import { useMissionsById, useRouteChanges } from '../../Hooks/useMissions';
 import { useControllers } from '../../Hooks/useRuntime';
 
-const CHANGE_TYPES = ['added', 'changed', 'removed'];
+const CHANGE_ICONS = {
+  added: 'plus-circle',
+  changed: 'pencil-circle',
+  removed: 'minus-circle',
+};
 const MAX_NAMED_MISSION_COUNT = 3;
 
 export const RouteChangeBanner = ({ style }) => {
@@ -27,17 +34,31 @@ export const RouteChangeBanner = ({ style }) => {
     );
   };
 
-  const lines = CHANGE_TYPES.flatMap(describeChanges);
+  const lines = Object.entries(CHANGE_ICONS).flatMap(([changeType, icon]) =>
+    describeChanges(changeType).map(text => ({ icon, text })),
+  );
   if (lines.length === 0) {
     return null;
   }
   return (
     <Banner
-      icon="swap-vertical"
       title={t('routeChange.title')}
-      message={lines.join('\n')}
       style={style}
       onDismiss={sync.dismissRouteChanges}
-    />
+    >
+      {lines.map(({ icon, text }) => (
+        <View key={text} style={styles.line}>
+          <Icon scalesWithText name={icon} size={20} color="accent" />
+          <AppText variant="notice" color="accent" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </Banner>
   );
 };
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 8, marginTop: 8 },
+  text: { flex: 1 },
+});

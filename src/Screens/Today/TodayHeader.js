@@ -34,7 +34,11 @@ export const TodayHeader = ({ missions, currentMission, nowMs }) => {
             doneCount={doneCount}
           />
           <View style={styles.captions}>
-            <AppText variant="secondaryStrong" color="onPrimary">
+            <AppText
+              variant="secondaryStrong"
+              color="onPrimary"
+              maxFontSizeMultiplier={1.3}
+            >
               {t('today.progress', {
                 count: doneCount,
                 totalCount: missions.length,

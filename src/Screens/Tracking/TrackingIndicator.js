@@ -30,6 +30,7 @@ export const TrackingIndicator = () => {
       <AppText
         variant="secondary"
         color="onHeaderSecondary"
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {t(`tracking.label.${labelKey}`)}
