@@ -14,7 +14,6 @@ const BASE_PORTS = {
   logging: 7108,
   eventarc: 7109,
   tasks: 7110,
-  inspector: 7111,
 };
 
 /** Returns the addresses of one local backend. `portOffset` lets several run side by side. */

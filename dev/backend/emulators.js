@@ -25,14 +25,8 @@ function waitUntilReady(emulatorProcess) {
   });
 }
 
-/**
- * Starts the Auth, Firestore and Functions emulators and returns a function that stops them.
- *
- * By default the functions share one process and run one at a time (`--inspect-functions`).
- * With `runsFunctionsInParallel` the emulator starts a process per concurrent call, which is closer
- * to production but takes seconds and about 150 MB for each.
- */
-export async function startEmulators({ runsFunctionsInParallel }) {
+/** Starts the Auth, Firestore and Functions emulators and returns a function that stops them. */
+export async function startEmulators() {
   const args = [
     'emulators:start',
     '--only',
@@ -40,9 +34,6 @@ export async function startEmulators({ runsFunctionsInParallel }) {
     '--project',
     PROJECT_ID,
   ];
-  if (!runsFunctionsInParallel) {
-    args.push('--inspect-functions', String(environment.ports.inspector));
-  }
   // Detached, so that Ctrl-C reaches the CLI once: a second signal makes it abandon its Java child.
   const emulatorProcess = spawn('firebase', args, {
     cwd: BACKEND_DIRECTORY,
@@ -51,6 +42,8 @@ export async function startEmulators({ runsFunctionsInParallel }) {
       ...process.env,
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Each concurrent call would start another process, which takes seconds and about 150 MB.
+      FUNCTIONS_EMULATOR_PARALLEL: '1',
       JAVA_TOOL_OPTIONS: '-Xmx1500m -XX:+UseSerialGC',
       NO_UPDATE_NOTIFIER: '1',
     },

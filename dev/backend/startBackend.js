@@ -7,17 +7,14 @@ import { startMailInbox } from './mailInbox';
 import { assertCommandsInstalled, assertPortFree } from './prerequisites';
 
 /** Starts the emulators and the SMTP inbox with no data. Returns a function that stops both. */
-export async function startBackend({ runsFunctionsInParallel = false } = {}) {
+export async function startBackend() {
   assertCommandsInstalled();
   for (const port of Object.values(omit(environment.ports, 'preview'))) {
     await assertPortFree(port);
   }
   await prepareBackendDirectory();
   const stopMailInbox = await startMailInbox();
-  const [stopEmulators] = await Promise.all([
-    startEmulators({ runsFunctionsInParallel }),
-    prepareTown(),
-  ]);
+  const [stopEmulators] = await Promise.all([startEmulators(), prepareTown()]);
 
   return async function stopBackend() {
     await stopEmulators();
