@@ -3,7 +3,7 @@ import { useServices } from './useRuntime';
 
 /** Returns the current time, and renders again every `intervalMs`. */
 export const useNowMs = (intervalMs = 10_000) => {
-  const { clock } = useServices();
+  const { appState, clock } = useServices();
   const [nowMs, setNowMs] = useState(clock.now);
 
   useEffect(() => {
@@ -14,6 +14,12 @@ export const useNowMs = (intervalMs = 10_000) => {
     let timerId = clock.setTimeout(updateTime, intervalMs);
     return () => clock.clearTimeout(timerId);
   }, [clock, intervalMs]);
+
+  // Timers do not run while the app is suspended.
+  useEffect(
+    () => appState.subscribe(() => setNowMs(clock.now())),
+    [appState, clock],
+  );
 
   return nowMs;
 };
