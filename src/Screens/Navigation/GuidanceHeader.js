@@ -6,9 +6,9 @@ import { AppText } from '../../Components/AppText';
 import { Gradient } from '../../Components/Gradient';
 import { Icon } from '../../Components/Icon';
 import { doesRouteEndShort } from '../../Domain/guidancePrompts';
+import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 import { RADII, SCREEN_MARGIN } from '../../Themes/metrics';
 import { getManeuverAppearance } from './maneuverAppearance';
-import { useIsCompactScreen } from './useIsCompactScreen';
 import { useRouteFormatters } from './useRouteFormatters';
 
 // A manoeuvre this close to the previous one leaves no time to read it, so it is shown early.
@@ -85,7 +85,7 @@ export const GuidanceHeader = ({ guidance, mission }) => {
   const { colors } = useTheme().theme;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactScreen();
+  const isCompact = useIsShortScreen();
   const { icon, title, message, next } = useHeaderContent(guidance, mission);
 
   const [titleVariant, messageVariant] = getTextVariants({

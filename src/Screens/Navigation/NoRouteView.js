@@ -6,8 +6,8 @@ import { EmptyState } from '../../Components/EmptyState';
 import { MissionSummaryCard } from '../../Components/Mission/MissionSummaryCard';
 import { Screen, ScreenContent } from '../../Components/Screen';
 import { ScreenHeader } from '../../Components/ScreenHeader';
+import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 import { useServices } from '../../Hooks/useRuntime';
-import { useIsCompactScreen } from './useIsCompactScreen';
 import { useOpenCoordinates } from './useOpenCoordinates';
 
 // The problems with their own title and message. Any other is an error code.
@@ -62,11 +62,25 @@ const useRecoveryButton = ({
 /** Replaces the map when there is no route: the reason, the address and a way to another app. */
 export const NoRouteView = ({ guidance, mission }) => {
   const { t } = useTranslation();
-  const isCompact = useIsCompactScreen();
+  const isCompact = useIsShortScreen();
   const recoveryButton = useRecoveryButton(guidance);
   const { openCoordinates, truckWarning } = useOpenCoordinates(mission);
 
-  const problem = describeProblem(guidance.problemCode, t);
+  const isLocationDenied = guidance.problemCode === 'locationDenied';
+  const problem = {
+    ...describeProblem(guidance.problemCode, t),
+    tone: isLocationDenied ? 'warning' : 'accent',
+  };
+  const coordinatesButton = {
+    icon: 'open-in-new',
+    title: t('guidance.openCoordinates'),
+    onPress: openCoordinates,
+  };
+  // On a short screen the recovery action is in the banner.
+  const [primaryButton, secondaryButton] =
+    isLocationDenied && !isCompact
+      ? [recoveryButton, coordinatesButton]
+      : [coordinatesButton, recoveryButton];
 
   return (
     <Screen>
@@ -90,14 +104,10 @@ export const NoRouteView = ({ guidance, mission }) => {
         {truckWarning && (
           <Banner tone="warning" icon="truck-alert" message={truckWarning} />
         )}
-        <Button
-          icon="open-in-new"
-          title={t('guidance.openCoordinates')}
-          onPress={openCoordinates}
-        />
-        {recoveryButton && !isCompact && (
-          <Button variant="secondary" {...recoveryButton} />
+        {secondaryButton && !isCompact && (
+          <Button variant="secondary" {...secondaryButton} />
         )}
+        <Button {...primaryButton} />
       </ActionBar>
     </Screen>
   );

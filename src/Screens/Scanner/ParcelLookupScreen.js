@@ -22,8 +22,10 @@ export const ParcelLookupScreen = ({ navigation }) => {
     if (!item) {
       return { title: t('lookup.notOnRoute'), detail: getPrintableCode(code) };
     }
+    const itemMission = missionsById[item.missionId];
     return {
-      title: t('lookup.found', { mission: missionsById[item.missionId] }),
+      title: itemMission.customerName,
+      spokenTitle: t('lookup.found', { mission: itemMission }),
       detail: t(`lookup.${type}`, {
         label: item.label || getPrintableCode(item.code),
       }),
@@ -73,6 +75,8 @@ export const ParcelLookupScreen = ({ navigation }) => {
       resultLeading={
         mission && (
           <AppText
+            aria-label={t('mission.title', { sequence: mission.sequence })}
+            role="heading"
             variant="hero"
             color={SCAN_APPEARANCE[result.type].tone}
             allowFontScaling={false}

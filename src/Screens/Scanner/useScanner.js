@@ -10,7 +10,7 @@ import { SCAN_APPEARANCE } from './scanAppearance';
 
 /**
  * Connects a scan session to a screen. `describeResult(result)` returns `{ title, detail }`, which
- * is both shown and announced.
+ * is both shown and announced, and optionally a `spokenTitle` that is announced instead of `title`.
  */
 export const useScanner = ({ createSession, describeResult }) => {
   const { t } = useTranslation();
@@ -21,20 +21,23 @@ export const useScanner = ({ createSession, describeResult }) => {
   const [typedCode, setTypedCode] = useState('');
 
   const showResult = scanResult => {
-    const { title, detail } =
-      scanResult.type === 'tooLong'
-        ? t('scanner.tooLong', {
-            returnObjects: true,
-            maxLength: MAX_CODE_LENGTH,
-          })
-        : describeResult(scanResult);
+    const {
+      title,
+      detail,
+      spokenTitle = title,
+    } = scanResult.type === 'tooLong'
+      ? t('scanner.tooLong', {
+          returnObjects: true,
+          maxLength: MAX_CODE_LENGTH,
+        })
+      : describeResult(scanResult);
     setResult({ ...scanResult, title, detail });
     // An unknown code stays in the field, so that a typing mistake can be corrected.
     if (scanResult.item) {
       setTypedCode('');
     }
     vibration.vibrate(SCAN_APPEARANCE[scanResult.type].vibration);
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
+    AccessibilityInfo.announceForAccessibility(`${spokenTitle}. ${detail}`);
   };
 
   // Frames arrive many times a second, so one without a result must not render.
