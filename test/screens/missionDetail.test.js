@@ -91,7 +91,7 @@ test('enables the next status after the double-tap timeout', async () => {
 
 test.each([
   [true, 'Sent to your manager.'],
-  [false, 'Saved here, and sent automatically.'],
+  [false, 'Saved here, waiting to be sent.'],
 ])(
   'shows the sync state of a completion when isConnected is %s',
   async (isConnected, expectedMessage) => {
@@ -103,6 +103,14 @@ test.each([
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   },
 );
+
+test('opens the scanner from an unscanned item', async () => {
+  await openMission({ items: [{ code: 'JL-1', label: 'Cool box' }] });
+
+  await pressText('Cool box');
+
+  expect(await screen.findByText('Scan items')).toBeOnTheScreen();
+});
 
 test('calls the customer', async () => {
   const { services } = await openMission({ customerPhone: '06 39 98 00 01' });

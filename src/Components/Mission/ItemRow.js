@@ -14,7 +14,7 @@ const ITEM_ICONS = {
 };
 
 /** One entry of `listMissionItems`. An unscanned item of a closed mission is missing. */
-export const ItemRow = ({ item, isMissionClosed }) => {
+export const ItemRow = ({ item, isMissionClosed, onPress }) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isScanned = item.scannedAt !== null;
@@ -25,6 +25,7 @@ export const ItemRow = ({ item, isMissionClosed }) => {
       leading={<Icon {...ITEM_ICONS[isScanned ? 'scanned' : unscannedState]} />}
       title={item.label || t(item.extra ? 'items.extraItem' : 'items.item')}
       subtitle={getPrintableCode(item.code)}
+      onPress={onPress}
       trailing={
         <View style={styles.state}>
           <AppText variant="secondary" color="textSecondary">

@@ -4,8 +4,8 @@ import { isClosedStatus } from '../../Domain/missionStatus';
 import { ListCard } from '../Card';
 import { ItemRow } from './ItemRow';
 
-/** The items of a mission, unscanned first. */
-export const MissionItems = ({ mission, details }) => {
+/** The items of a mission, unscanned first. With `onScan`, an unscanned item is a button. */
+export const MissionItems = ({ mission, details, onScan }) => {
   const items = sortBy(
     listMissionItems(details),
     item => item.scannedAt !== null,
@@ -20,6 +20,7 @@ export const MissionItems = ({ mission, details }) => {
           key={item.id}
           item={item}
           isMissionClosed={isClosedStatus(mission.status)}
+          onPress={item.scannedAt === null ? onScan : undefined}
         />
       ))}
     </ListCard>

@@ -17,11 +17,14 @@ import { ProofTiles } from './ProofTiles';
 import { StatusActions } from './StatusActions';
 import { StatusSteps } from './StatusSteps';
 
-export const MissionDetailScreen = ({ route }) => {
+export const MissionDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const mission = useMission(route.params.missionId);
   const details = useMissionDetails(route.params.missionId);
   const isOpen = !mission.deleted && !isClosedStatus(mission.status);
+
+  const openScanner = () =>
+    navigation.navigate('Scanner', { missionId: mission.id });
 
   return (
     <Screen>
@@ -45,7 +48,11 @@ export const MissionDetailScreen = ({ route }) => {
           <CompletionBanner details={details} />
         )}
         <MissionNotes mission={mission} />
-        <MissionItems mission={mission} details={details} />
+        <MissionItems
+          mission={mission}
+          details={details}
+          onScan={isOpen ? openScanner : undefined}
+        />
         {!mission.deleted && (
           <StatusSteps mission={mission} statusEvents={details.statusEvents} />
         )}

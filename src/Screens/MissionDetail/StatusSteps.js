@@ -6,10 +6,13 @@ import { Card } from '../../Components/Card';
 import { IconCircle } from '../../Components/IconCircle';
 import { isClosedStatus, isStatusAhead } from '../../Domain/missionStatus';
 import { useFormatters } from '../../Hooks/useFormatters';
-import { RADII } from '../../Themes/metrics';
 import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 
-const ICON_SIZE = 32;
+const UPCOMING_ICONS = {
+  arrived: 'map-marker-outline',
+  in_progress: 'play-outline',
+  completed: 'flag-checkered',
+};
 
 function listSteps(mission, statusEvents) {
   const lastStatus = isClosedStatus(mission.status)
@@ -37,21 +40,25 @@ export const StatusSteps = ({ mission, statusEvents }) => {
   const styles = useStyles();
   const steps = listSteps(mission, statusEvents);
 
+  const renderConnector = (fromIndex, toIndex) => {
+    const isBetweenSteps = fromIndex >= 0 && toIndex < steps.length;
+    const lineStyle = steps[toIndex]?.isReached
+      ? styles.reached
+      : styles.upcoming;
+    return <View style={[styles.connector, isBetweenSteps && lineStyle]} />;
+  };
+
   const renderStep = ({ status, isReached, event }, index) => (
     <View key={status} aria-hidden={!isReached} style={styles.step}>
       <View style={styles.track}>
-        <View style={[styles.connector, index === 0 && styles.hidden]} />
-        {isReached ? (
-          <IconCircle {...STATUS_APPEARANCE[status]} size={ICON_SIZE} />
-        ) : (
-          <View style={styles.emptyCircle} />
-        )}
-        <View
-          style={[
-            styles.connector,
-            index === steps.length - 1 && styles.hidden,
-          ]}
+        {renderConnector(index - 1, index)}
+        <IconCircle
+          {...(isReached
+            ? STATUS_APPEARANCE[status]
+            : { tone: 'neutral', icon: UPCOMING_ICONS[status] })}
+          size={32}
         />
+        {renderConnector(index, index + 1)}
       </View>
       <AppText
         variant="secondaryStrong"
@@ -80,13 +87,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 6,
     marginBottom: 6,
   },
-  connector: { flex: 1, height: 2, backgroundColor: colors.border },
-  hidden: { opacity: 0 },
-  emptyCircle: {
-    width: ICON_SIZE,
-    height: ICON_SIZE,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: colors.border,
-  },
+  connector: { flex: 1, height: 2 },
+  reached: { backgroundColor: colors.accent },
+  upcoming: { backgroundColor: colors.border },
 }));

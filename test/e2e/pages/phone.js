@@ -62,6 +62,7 @@ export async function openPhone({
   controls = {},
   chromiumArguments = [],
   preparePage,
+  pathname = '/app.html',
 } = {}) {
   const browser = await launchChromium(chromiumArguments);
   const page = await browser.newPage({
@@ -84,7 +85,7 @@ export async function openPhone({
     { language, ...controls },
   );
   await preparePage?.(page);
-  await page.goto(`${environment.previewUrl}/app.html`);
+  await page.goto(`${environment.previewUrl}${pathname}`);
 
   const { t } = createTranslator(language);
   const getButton = name =>
