@@ -3,7 +3,7 @@ import { AppError } from '../Domain/errors';
 import { MAX_REASON_LENGTH } from '../Domain/limits';
 import { listCompletionBlockers } from '../Domain/missionCompletion';
 import { getNextStatuses, isReasonRequired } from '../Domain/missionStatus';
-import { selectMission, selectMissionDetails } from '../Redux/missionsSlice';
+import { requireMission, selectMissionDetails } from '../Redux/missionsSlice';
 
 function assertStatusChange({ mission, details, to, reason }) {
   if (!getNextStatuses(mission.status).includes(to)) {
@@ -36,7 +36,7 @@ export function createMissionController(scope, { sync, tracking }) {
   function changeStatus({ missionId, to, reason = '' }) {
     const trimmedReason = reason.trim();
     return sync.queue.enqueueRecord('statusEvents', () => {
-      const mission = selectMission(scope.getState(), missionId);
+      const mission = requireMission(scope.getState(), missionId);
       const details = selectMissionDetails(scope.getState(), missionId);
       assertStatusChange({ mission, details, to, reason: trimmedReason });
 

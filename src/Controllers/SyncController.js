@@ -9,6 +9,7 @@ import { createRouteRefresher } from '../Sync/routeRefresher';
 import { createSyncQueue } from '../Sync/syncQueue';
 
 const ROUTE_CHECK_INTERVAL_MS = 60_000;
+const STORAGE_RETRY_INTERVAL_MS = 60_000;
 
 /** Decides when the queue drains and when the route is downloaded. */
 export function createSyncController(scope) {
@@ -66,6 +67,7 @@ export function createSyncController(scope) {
     connectivity.start();
     scope.onClose(appState.subscribe(handleAppStateChange));
     scope.repeatTask(ROUTE_CHECK_INTERVAL_MS, checkRoute);
+    scope.repeatTask(STORAGE_RETRY_INTERVAL_MS, queue.retryAfterStorageFailure);
     // The backoff timers of the previous process are gone.
     scope.runInBackground(queue.retryItems);
     if (!isRouteFresh) {

@@ -1,6 +1,7 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import { AppError } from '../Domain/errors';
 import { EMPTY_MISSION_DETAILS } from '../Domain/missionDetails';
 import { isMissionListed, sortMissions } from '../Domain/missionListing';
 import { getWorkDate } from '../Domain/workDay';
@@ -98,6 +99,18 @@ export const {
   selectRouteChanges,
   selectMalformedMissionCount,
 } = missionsSlice.selectors;
+
+/** Throws `missionChanged` when local retention has deleted the mission, as it does overnight. */
+export function requireMission(state, missionId) {
+  const mission = selectMission(state, missionId);
+  if (!mission) {
+    throw new AppError(
+      'missionChanged',
+      `Mission is not stored: missionId=${missionId}`,
+    );
+  }
+  return mission;
+}
 
 const selectSortedMissions = createSelector(
   [selectMissionsById],

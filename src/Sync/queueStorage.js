@@ -11,8 +11,8 @@ import {
   countActionItems,
 } from '../Database/queueItemsTable';
 import { RECORD_TABLES } from '../Database/recordTables';
-import { AppError } from '../Domain/errors';
-import { recordsSynced, selectMission } from '../Redux/missionsSlice';
+import { replaceLoneSurrogates } from '../Domain/wellFormedText';
+import { recordsSynced, requireMission } from '../Redux/missionsSlice';
 import { positionQueued, queueCounted, recordQueued } from '../Redux/syncSlice';
 
 export const CHANNELS_BY_COLLECTION = {
@@ -34,6 +34,8 @@ export function buildQueueInsert(collection, record) {
 /** Every write to the queue table, each followed by its Redux update under the session's write lock. */
 export function createQueueStorage(scope) {
   const { database } = scope.services;
+  /** True from a failed update, such as on a full disk, until the next `resetBackoff`. */
+  let hasFailedUpdate = false;
 
   /**
    * Writes a mission record and its queue item in one transaction, and returns the record.
@@ -41,13 +43,8 @@ export function createQueueStorage(scope) {
    */
   function saveRecord(collection, createRecord) {
     return scope.runExclusive(async () => {
-      const record = createRecord();
-      if (!selectMission(scope.getState(), record.missionId)) {
-        throw new AppError(
-          'missionChanged',
-          `Mission is not on the phone: missionId=${record.missionId}`,
-        );
-      }
+      const record = replaceLoneSurrogates(createRecord());
+      requireMission(scope.getState(), record.missionId);
       const statements = [
         RECORD_TABLES[collection].buildInsert(record),
         buildQueueInsert(collection, record),
@@ -81,7 +78,12 @@ export function createQueueStorage(scope) {
 
   function updateQueue(statements, syncedItems = []) {
     return scope.runExclusive(async () => {
-      await database.executeBatch(statements);
+      try {
+        await database.executeBatch(statements);
+      } catch (error) {
+        hasFailedUpdate = true;
+        throw error;
+      }
       scope.dispatch(recordsSynced(syncedItems));
       scope.dispatch(queueCounted(await countActionItems(database)));
     });
@@ -96,12 +98,18 @@ export function createQueueStorage(scope) {
     return updateQueue([...remoteKeyUpdates, ...deletes], items);
   }
 
+  function resetBackoff() {
+    hasFailedUpdate = false;
+    return updateQueue([buildBackoffReset()]);
+  }
+
   return {
     saveRecord,
     savePosition,
     removeItems,
     saveFailures: items => updateQueue(items.map(buildQueueFailureUpdate)),
     endBackoff: items => updateQueue(items.map(buildBackoffEnd)),
-    resetBackoff: () => updateQueue([buildBackoffReset()]),
+    resetBackoff,
+    hasFailedUpdate: () => hasFailedUpdate,
   };
 }

@@ -49,6 +49,13 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
     await drainItems();
   }
 
+  /** A failed queue update stops its channel, or leaves an item in backoff without a timer. */
+  async function retryAfterStorageFailure() {
+    if (queueStorage.hasFailedUpdate()) {
+      await retryItems();
+    }
+  }
+
   /** Resolves once the record is on disk. It never waits for the network. */
   async function enqueueRecord(collection, createRecord) {
     const record = await queueStorage.saveRecord(collection, createRecord);
@@ -76,6 +83,7 @@ export function createSyncQueue(scope, { requestGate, onStatusConflict }) {
     enqueuePosition,
     drainItems,
     retryItems,
+    retryAfterStorageFailure,
     listItems,
     loadContents,
   };

@@ -227,3 +227,14 @@ test('a latest position that is older than the stored one is dropped, and its fi
   expect((await getServerDocument('driverPositions', driver.id)).at).toBe(at);
   expect(await listDriverDocuments('positionFixes', driver)).toHaveLength(2);
 });
+
+test('a text with a NUL and a lone surrogate is stored', async () => {
+  const { phone, driver, mission } = await createProxiedFixture();
+
+  await phone.addExtraItem(mission, 'A\0B\uD83D');
+  await phone.drainItems();
+
+  expect(await listDriverDocuments('itemScans', driver)).toMatchObject([
+    { label: 'A\0B\uFFFD' },
+  ]);
+});
