@@ -5,32 +5,13 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore/lite';
-import chunk from 'lodash/chunk';
 import sum from 'lodash/sum';
 import { formTemplateSchema } from '../Domain/documentSchemas';
 import { getErrorCode } from '../Domain/errors';
+import { runDriverQueries } from './driverQueries';
 
-const MAX_IN_FILTER_VALUE_COUNT = 30;
-
-/** A query must filter on every field that its rule compares. */
-export function getDriverConstraints(driver) {
-  return [
-    where('employerId', '==', driver.employerId),
-    where('driverId', '==', driver.id),
-  ];
-}
-
-/** Calls `runQuery(constraints)` for as many queries as `dates` needs, and joins the results. */
-async function queryMissions({ driver, dates }, runQuery) {
-  const results = await Promise.all(
-    chunk(dates, MAX_IN_FILTER_VALUE_COUNT).map(dateGroup =>
-      runQuery([
-        ...getDriverConstraints(driver),
-        where('date', 'in', dateGroup),
-      ]),
-    ),
-  );
-  return results.flat();
+function queryMissions({ driver, dates }, runQuery) {
+  return runDriverQueries({ driver, field: 'date', values: dates }, runQuery);
 }
 
 /** Mission and item documents are returned unvalidated, so that one malformed mission can be reported. */

@@ -5,7 +5,7 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore/lite';
-import { getDriverConstraints } from './MissionAPI';
+import { getDriverConstraints, runDriverQueries } from './driverQueries';
 
 const TIME_FIELDS = {
   statusEvents: 'at',
@@ -55,5 +55,12 @@ export function createRecordAPI(client) {
     ]);
   }
 
-  return { commitRecords, fetchDriverRecords };
+  function fetchMissionRecords({ driver, collection, missionIds }) {
+    return runDriverQueries(
+      { driver, field: 'missionId', values: missionIds },
+      constraints => client.fetchDocuments(collection, constraints),
+    );
+  }
+
+  return { commitRecords, fetchDriverRecords, fetchMissionRecords };
 }

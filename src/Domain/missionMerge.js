@@ -19,12 +19,28 @@ const PLANNING_FIELDS = [
   'status',
 ];
 
+const UNKNOWN_UPDATED_AT = 0;
+
+/**
+ * A console with a wrong clock or time zone writes an `updatedAt` that would outrank every later
+ * change, so one after `nowMs` becomes unknown. Such a mission is read again at each check.
+ */
+export function resetFutureUpdateTimes(missionDocuments, nowMs) {
+  return missionDocuments.map(missionDocument =>
+    missionDocument.updatedAt > nowMs
+      ? { ...missionDocument, updatedAt: UNKNOWN_UPDATED_AT }
+      : missionDocument,
+  );
+}
+
 /**
  * The later `updatedAt` wins, except that the status only moves forward and the server alone
- * decides deletion. Both `updatedAt` values come from the server.
+ * decides deletion. Both `updatedAt` values come from the server. If either is unknown,
+ * `remoteMission` wins.
  */
 export function mergeMission(localMission, remoteMission) {
   const newerMission =
+    remoteMission.updatedAt !== UNKNOWN_UPDATED_AT &&
     localMission.updatedAt > remoteMission.updatedAt
       ? localMission
       : remoteMission;

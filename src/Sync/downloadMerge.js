@@ -6,13 +6,20 @@ import {
   buildMissionRemoval,
   buildMissionUpsert,
 } from '../Database/missionsTable';
+import { isMissionListed } from '../Domain/missionListing';
 import { hasMissionChanged, mergeMission } from '../Domain/missionMerge';
 import { isStatusAhead } from '../Domain/missionStatus';
 import { selectMission, selectMissionDetails } from '../Redux/missionsSlice';
 import { buildQueueInsert } from './queueStorage';
 
-function getChangeType(localVersion, nextVersion) {
-  if (!localVersion.mission || localVersion.mission.deleted) {
+function getChangeType(localVersion, nextVersion, today) {
+  const wasListed =
+    localVersion.mission !== null &&
+    isMissionListed(localVersion.mission, today);
+  if (!isMissionListed(nextVersion.mission, today)) {
+    return wasListed ? 'removed' : null;
+  }
+  if (!wasListed) {
     return 'added';
   }
   return hasMissionChanged(localVersion, nextVersion) ? 'changed' : null;
@@ -41,8 +48,11 @@ function buildBundleStatements(localVersion, nextVersion) {
   return statements;
 }
 
-/** Returns the SQL statements that merge a download into `state`, and the changes to announce. */
-export function planDownloadMerge(state, { bundles, removedIds }) {
+/**
+ * Returns the SQL statements that merge a download into `state`, and the changes to announce.
+ * `today` is `{ workDate, nowMs }`.
+ */
+export function planDownloadMerge(state, { bundles, removedIds, today }) {
   const statements = removedIds.map(buildMissionRemoval);
   const routeChanges = Object.fromEntries(
     removedIds.map(missionId => [missionId, 'removed']),
@@ -62,7 +72,7 @@ export function planDownloadMerge(state, { bundles, removedIds }) {
       : bundle;
 
     statements.push(...buildBundleStatements(localVersion, nextVersion));
-    const changeType = getChangeType(localVersion, nextVersion);
+    const changeType = getChangeType(localVersion, nextVersion, today);
     if (changeType) {
       routeChanges[missionId] = changeType;
     }

@@ -1,6 +1,7 @@
 import { buildAccountUpsert } from '../Database/accountTable';
 import { isMissionListed } from '../Domain/missionListing';
-import { addDays, getWorkDate } from '../Domain/workDay';
+import { resetFutureUpdateTimes } from '../Domain/missionMerge';
+import { addDays, getWorkDate, getWorkDayStartMs } from '../Domain/workDay';
 import { malformedMissionsCounted } from '../Redux/missionsSlice';
 import { planDownloadMerge } from './downloadMerge';
 import { downloadMissionBundles } from './missionDownload';
@@ -12,18 +13,25 @@ async function downloadDriverDay(scope, account, onProgress) {
   const { clock, missionAPI, recordAPI } = scope.services;
   const nowMs = clock.now();
   const workDate = getWorkDate(nowMs, employer.timeZone);
+  const today = { workDate, nowMs };
   const dates = [addDays(workDate, -1), workDate];
+  const receivedSinceMs = getWorkDayStartMs(dates[0], employer.timeZone);
 
   const downloadRoute = async () =>
     downloadMissionBundles(missionAPI, {
-      missionDocuments: await missionAPI.fetchMissions({ driver, dates }),
-      isMissionNeeded: mission => isMissionListed(mission, { workDate, nowMs }),
-      getStoredTemplateId: () => null,
+      missionDocuments: resetFutureUpdateTimes(
+        await missionAPI.fetchMissions({ driver, dates }),
+        clock.now(),
+      ),
+      isMissionNeeded: mission => isMissionListed(mission, today),
+      state: scope.getState(),
       onProgress,
     });
   const [{ bundles, malformedIds }, sentRecords] = await Promise.all([
     downloadRoute(),
-    downloadSentRecords(recordAPI, { account, sinceDate: dates[0] }),
+    downloadSentRecords(collection =>
+      recordAPI.fetchDriverRecords({ driver, collection, receivedSinceMs }),
+    ),
   ]);
   scope.dispatch(malformedMissionsCounted(malformedIds.length));
 
@@ -31,6 +39,7 @@ async function downloadDriverDay(scope, account, onProgress) {
   const { statements } = planDownloadMerge(scope.getState(), {
     bundles,
     removedIds: [],
+    today,
   });
   return [...statements, ...buildRecordInserts(sentRecords, missions)];
 }

@@ -7,13 +7,13 @@ import { loadMissions } from '../Database/loadMissions';
 import { countActionItems } from '../Database/queueItemsTable';
 import { getErrorCode } from '../Domain/errors';
 import { isMissionListed } from '../Domain/missionListing';
+import { resetFutureUpdateTimes } from '../Domain/missionMerge';
 import { addDays, getWorkDate } from '../Domain/workDay';
 import {
   malformedMissionsCounted,
   missionsLoaded,
   routeChanged,
   selectListedMissions,
-  selectMissionDetails,
 } from '../Redux/missionsSlice';
 import { selectAccessErrorCode, selectAccount } from '../Redux/sessionSlice';
 import { queueCounted } from '../Redux/syncSlice';
@@ -22,16 +22,20 @@ import { buildStatusReplays, planDownloadMerge } from './downloadMerge';
 import { downloadMissionBundles, isLiveDocument } from './missionDownload';
 import { planRecordRestore } from './sentRecords';
 
-function getLatestUpdateMs(missionDocuments) {
+const MAX_CONSOLE_CLOCK_LAG_MS = 120_000;
+
+/** Recent changes are read again, because the console may take `updatedAt` from its own clock. */
+function getUpdatedAfterMs({ missionDocuments, queriedAtMs }) {
   const updateTimes = missionDocuments.map(({ updatedAt }) => updatedAt);
-  return max(updateTimes.filter(Number.isFinite)) ?? 0;
+  const latestUpdateMs = max(updateTimes.filter(Number.isFinite)) ?? 0;
+  return Math.min(latestUpdateMs, queriedAtMs - MAX_CONSOLE_CLOCK_LAG_MS);
 }
 
 /** Keeps the account and the route of a signed-in user up to date, one refresh at a time. */
 export function createRouteRefresher(scope) {
   const { clock, database, missionAPI, recordAPI } = scope.services;
   const runSerially = pLimit(1);
-  /** `{ dates, missionDocuments, incompleteIds }` of the last download; null after a failed one. */
+  /** `{ dates, queriedAtMs, missionDocuments, incompleteIds }` of the last download, or null. */
   let serverView = null;
 
   function getRouteQuery() {
@@ -43,7 +47,7 @@ export function createRouteRefresher(scope) {
     const listedDates = listedMissions.map(mission => mission.date);
     const dates = uniq([addDays(workDate, -1), workDate, ...listedDates]);
     const listedIds = new Set(listedMissions.map(mission => mission.id));
-    return { state, driver, dates, workDate, nowMs, listedIds };
+    return { state, driver, dates, today: { workDate, nowMs }, listedIds };
   }
 
   async function saveDownload(stateBeforeQuery, download) {
@@ -74,37 +78,57 @@ export function createRouteRefresher(scope) {
     routeQuery,
     { missionDocuments, changedDocuments },
   ) {
-    const { state, dates, listedIds } = routeQuery;
+    const { state, dates, today, listedIds } = routeQuery;
     const { bundles, malformedIds, incompleteIds } =
       await downloadMissionBundles(missionAPI, {
         missionDocuments: changedDocuments,
         isMissionNeeded: mission =>
-          listedIds.has(mission.id) || isMissionListed(mission, routeQuery),
-        getStoredTemplateId: missionId =>
-          selectMissionDetails(state, missionId).formTemplate?.id,
+          listedIds.has(mission.id) || isMissionListed(mission, today),
+        state,
       });
 
     const liveIds = new Set(
       missionDocuments.filter(isLiveDocument).map(({ id }) => id),
     );
     const removedIds = [...listedIds].filter(id => !liveIds.has(id));
-    await saveDownload(state, { bundles, removedIds });
+    await saveDownload(state, { bundles, removedIds, today });
 
     scope.dispatch(malformedMissionsCounted(malformedIds.length));
-    serverView = { dates, missionDocuments, incompleteIds };
+    serverView = {
+      dates,
+      queriedAtMs: today.nowMs,
+      missionDocuments,
+      incompleteIds,
+    };
+  }
+
+  async function downloadAllMissions() {
+    if (selectAccount(scope.getState()).user.role !== 'driver') {
+      return;
+    }
+    const routeQuery = getRouteQuery();
+    const missionDocuments = resetFutureUpdateTimes(
+      await missionAPI.fetchMissions(routeQuery),
+      clock.now(),
+    );
+    await applyDocuments(routeQuery, {
+      missionDocuments,
+      changedDocuments: missionDocuments,
+    });
   }
 
   async function downloadInFull() {
     serverView = null;
-    const { user } = await refreshAccount(scope);
-    if (user.role === 'driver') {
-      const routeQuery = getRouteQuery();
-      const missionDocuments = await missionAPI.fetchMissions(routeQuery);
-      await applyDocuments(routeQuery, {
-        missionDocuments,
-        changedDocuments: missionDocuments,
-      });
+    try {
+      await refreshAccount(scope);
+    } catch (error) {
+      // A malformed user or employer record must not block route changes.
+      if (getErrorCode(error) === 'accountIncomplete') {
+        await downloadAllMissions();
+      }
+      throw error;
     }
+    await downloadAllMissions();
   }
 
   /** Reads only the missions with a newer `updatedAt`. Returns false when that is not enough. */
@@ -115,11 +139,15 @@ export function createRouteRefresher(scope) {
       return false;
     }
     const { missionDocuments: knownDocuments, incompleteIds } = serverView;
-    const updatedAfterMs = getLatestUpdateMs(knownDocuments);
-    const [updatedDocuments, missionCount] = await Promise.all([
+    const updatedAfterMs = getUpdatedAfterMs(serverView);
+    const [fetchedDocuments, missionCount] = await Promise.all([
       missionAPI.fetchUpdatedMissions({ ...routeQuery, updatedAfterMs }),
       missionAPI.countMissions(routeQuery),
     ]);
+    const updatedDocuments = resetFutureUpdateTimes(
+      fetchedDocuments,
+      clock.now(),
+    );
 
     // A reassignment or a hard deletion shows only in the count.
     const missionDocuments = unionBy(updatedDocuments, knownDocuments, 'id');

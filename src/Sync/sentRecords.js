@@ -1,9 +1,7 @@
-import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import { RECORD_TABLES } from '../Database/recordTables';
 import { MISSION_RECORD_COLLECTIONS } from '../Domain/missionDetails';
 import { MISSION_STATUSES } from '../Domain/missionStatus';
-import { getWorkDayStartMs } from '../Domain/workDay';
 import { selectMission } from '../Redux/missionsSlice';
 import { selectAccount } from '../Redux/sessionSlice';
 
@@ -16,19 +14,13 @@ const SORT_KEYS = {
 };
 
 /**
- * Downloads what the driver sent earlier, as `{ collection, record }` entries in the order of the
- * work. It leaves out an attachment whose file never arrived.
+ * Calls `fetchRecords(collection)` for what the driver sent earlier, and returns `{ collection,
+ * record }` entries in the order of the work. It leaves out an attachment whose file never arrived.
  */
-export async function downloadSentRecords(recordAPI, { account, sinceDate }) {
-  const { user: driver, employer } = account;
-  const receivedSinceMs = getWorkDayStartMs(sinceDate, employer.timeZone);
+export async function downloadSentRecords(fetchRecords) {
   const entryGroups = await Promise.all(
     MISSION_RECORD_COLLECTIONS.map(async collection => {
-      const records = await recordAPI.fetchDriverRecords({
-        driver,
-        collection,
-        receivedSinceMs,
-      });
+      const records = await fetchRecords(collection);
       return sortBy(records, SORT_KEYS[collection])
         .filter(record => collection !== 'attachments' || record.remoteKey)
         .map(record => ({ collection, record }));
@@ -48,19 +40,18 @@ export function buildRecordInserts(sentRecords, missions) {
 }
 
 /**
- * Returns the SQL statements that restore the records of the started missions that are new to the
- * phone in `state`, such as one that was malformed or reassigned at sign-in.
+ * Returns the SQL statements that restore the records of the missions that `state` lacks, such as
+ * one that was postponed from an earlier day, or was malformed or reassigned at sign-in.
  */
 export async function planRecordRestore(recordAPI, { state, missions }) {
-  const startedMissions = missions.filter(
-    ({ id, status }) => status !== 'planned' && !selectMission(state, id),
-  );
-  if (startedMissions.length === 0) {
+  const newMissions = missions.filter(({ id }) => !selectMission(state, id));
+  if (newMissions.length === 0) {
     return [];
   }
-  const sentRecords = await downloadSentRecords(recordAPI, {
-    account: selectAccount(state),
-    sinceDate: min(startedMissions.map(mission => mission.date)),
-  });
-  return buildRecordInserts(sentRecords, startedMissions);
+  const driver = selectAccount(state).user;
+  const missionIds = newMissions.map(mission => mission.id);
+  const sentRecords = await downloadSentRecords(collection =>
+    recordAPI.fetchMissionRecords({ driver, collection, missionIds }),
+  );
+  return buildRecordInserts(sentRecords, newMissions);
 }

@@ -24,13 +24,13 @@ export function createFakeBackend({ user, employer, files }) {
     serverTimeMs += 1;
     setDocument('missions', {
       ...getDocument('missions', id),
+      updatedAt: serverTimeMs,
       ...changes,
       id,
-      updatedAt: serverTimeMs,
     });
   }
 
-  function saveMission({ items, ...mission }) {
+  function saveMission({ items, updatedAt, ...mission }) {
     updateMission(mission.id, mission);
     items.forEach(item => setDocument('expectedItems', item));
   }
@@ -128,6 +128,11 @@ export function createFakeBackend({ user, employer, files }) {
       commitRecords: createEndpoint(commitRecords),
       fetchDriverRecords: createEndpoint(({ collection }) =>
         listDocuments(collection),
+      ),
+      fetchMissionRecords: createEndpoint(({ collection, missionIds }) =>
+        listDocuments(collection).filter(record =>
+          missionIds.includes(record.missionId),
+        ),
       ),
     },
     healthAPI: {

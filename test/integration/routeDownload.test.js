@@ -1,4 +1,5 @@
 import times from 'lodash/times';
+import { connectAdminApp } from '../../dev/backend/adminApp';
 import { buildMission } from '../../dev/seed/builders';
 import { saveMissions, updateMission } from '../../dev/seed/consoleWrites';
 import { addDays } from '../../src/Domain/workDay';
@@ -164,4 +165,31 @@ describe('the periodic check', () => {
 
     expect(await services.missionAPI.countMissions({ driver, dates })).toBe(2);
   });
+});
+
+test('a malformed user record is reported and does not block route changes', async () => {
+  const { phone, driver, mission } = await createProxiedFixture();
+  await connectAdminApp()
+    .firestore.doc(`users/${driver.id}`)
+    .update({ badgeValidUntil: '31/12/2027' });
+  await updateMission(mission.id, { address: '2 rue Neuve' });
+
+  await expect(phone.refreshRoute()).rejects.toMatchObject({
+    code: 'accountIncomplete',
+  });
+
+  expect(phone.getMission(mission).address).toBe('2 rue Neuve');
+});
+
+test('a mission that was reassigned at sign-in comes back with its records', async () => {
+  const { phone, driver, mission } = await createProxiedFixture();
+  const { id } = await phone.addExtraItem(mission);
+  await phone.drainItems();
+  await updateMission(mission.id, { driverId: 'another-driver' });
+  const newPhone = await signInOnNewPhone(driver);
+  await updateMission(mission.id, { driverId: driver.id });
+
+  await newPhone.refreshRoute();
+
+  expect(newPhone.getDetails(mission).itemScans).toMatchObject([{ id }]);
 });

@@ -1,35 +1,9 @@
-import { buildMission } from '../../dev/seed/builders';
+import { selectRouteChanges } from '../../src/Redux/missionsSlice';
 import {
-  selectMalformedMissionCount,
-  selectRouteChanges,
-} from '../../src/Redux/missionsSlice';
-import { NOTE_TEMPLATE } from '../helpers/driverPhone';
-import { createSyncFixture } from '../helpers/syncFixture';
-
-const CHECK_INTERVAL_MS = 60_000;
-const AFTER_MIDNIGHT_MS = Date.parse('2027-01-08T23:05:00Z');
-
-/** After one full download, so that the next periodic check is incremental. */
-async function createRouteFixture(options) {
-  const fixture = await createSyncFixture(options);
-  const { phone, faults, backend, clock, employer, user } = fixture;
-  await phone.refreshRoute();
-  faults.requests.length = 0;
-
-  function addMission() {
-    const mission = buildMission({
-      employer,
-      driver: user,
-      nowMs: clock.now(),
-      sequence: 9,
-    });
-    backend.saveMission(mission);
-    return mission;
-  }
-  return { ...fixture, addMission };
-}
-
-const listMissionIds = phone => phone.listMissions().map(mission => mission.id);
+  CHECK_INTERVAL_MS,
+  createRouteFixture,
+  listMissionIds,
+} from '../helpers/routeFixture';
 
 describe('an added mission', () => {
   test.each([
@@ -100,6 +74,34 @@ describe('the periodic check', () => {
     });
   });
 
+  test('reads a change from a console whose clock is a minute behind', async () => {
+    const { phone, backend, clock, missions } = await createRouteFixture({
+      missions: [{}, {}],
+    });
+    backend.updateMission(missions[0].id, { updatedAt: clock.now() });
+    await phone.refreshRoute();
+    backend.updateMission(missions[1].id, {
+      address: '2 rue Neuve',
+      updatedAt: clock.now() - 60_000,
+    });
+
+    await clock.advanceTime(CHECK_INTERVAL_MS);
+
+    expect(phone.getMission(missions[1]).address).toBe('2 rue Neuve');
+  });
+
+  test("applies a change whose updatedAt is after the phone's time", async () => {
+    const { phone, backend, clock, mission } = await createRouteFixture();
+    backend.updateMission(mission.id, {
+      address: '2 rue Neuve',
+      updatedAt: clock.now() + 3_600_000,
+    });
+
+    await clock.advanceTime(CHECK_INTERVAL_MS);
+
+    expect(phone.getMission(mission).address).toBe('2 rue Neuve');
+  });
+
   test('announces an added item', async () => {
     const { phone, backend, clock, mission } = await createRouteFixture();
     backend.setDocument('expectedItems', {
@@ -167,151 +169,25 @@ describe('the periodic check', () => {
 
     expect(listMissionIds(phone)).toEqual([id]);
   });
-
-  test('keeps the last valid version of a mission that became malformed', async () => {
-    const { phone, backend, clock, mission } = await createRouteFixture();
-    backend.updateMission(mission.id, { lat: 'north' });
-
-    await clock.advanceTime(2 * CHECK_INTERVAL_MS);
-
-    expect(phone.listMissions()).toMatchObject([{ lat: mission.lat }]);
-    expect(phone.selectState(selectMalformedMissionCount)).toBe(1);
-  });
-
-  test('downloads a template that was missing, once it exists', async () => {
-    const { phone, backend, clock, mission } = await createRouteFixture({
-      missions: [{ formTemplateId: 'late' }],
-    });
-    backend.setDocument('formTemplates', { id: 'late', ...NOTE_TEMPLATE });
-
-    await clock.advanceTime(CHECK_INTERVAL_MS);
-
-    expect(phone.getDetails(mission).formTemplate).toMatchObject({
-      id: 'late',
-    });
-  });
 });
 
-describe('a full download', () => {
-  test.each(['fetchAccount', 'fetchMissions', 'fetchExpectedItems'])(
-    'keeps all 5 missions when the network dies at %s',
-    async requestName => {
-      const { phone, faults } = await createRouteFixture({
-        missions: Array(5).fill({}),
-      });
-      faults.setFault('unreachable', ({ name }) => name === requestName);
-
-      await expect(phone.refreshRoute()).rejects.toMatchObject({
-        code: 'offline',
-      });
-
-      expect(phone.listMissions()).toHaveLength(5);
-    },
-  );
-
-  test('writes nothing when nothing changed', async () => {
-    const { phone, services } = await createRouteFixture({
-      missions: [{ items: [{ code: 'JL-1', label: 'Parcel' }] }],
-      formTemplate: NOTE_TEMPLATE,
+describe('after a console updatedAt in the future', () => {
+  test.each([
+    ['the same mission', 0],
+    ['another mission', 1],
+  ])('a change to %s is downloaded', async (_name, missionIndex) => {
+    const { phone, backend, clock, missions } = await createRouteFixture({
+      missions: [{}, {}],
     });
-    const countRowChanges = () =>
-      services.database.query('SELECT total_changes()');
-    const changesBefore = await countRowChanges();
-
-    await phone.refreshRoute();
-
-    expect(await countRowChanges()).toEqual(changesBefore);
-  });
-
-  test('keeps the template version that the mission was downloaded with', async () => {
-    const { phone, backend, mission } = await createRouteFixture({
-      formTemplate: NOTE_TEMPLATE,
+    backend.updateMission(missions[0].id, {
+      updatedAt: clock.now() + 3_600_000,
     });
-    backend.setDocument('formTemplates', {
-      id: 'template',
-      ...NOTE_TEMPLATE,
-      version: 2,
-    });
-
-    await phone.refreshRoute();
-
-    expect(await phone.submitForm(mission)).toMatchObject({
-      templateVersion: 1,
-    });
-  });
-
-  test('keeps an unsent status while it takes the newer fields', async () => {
-    const { phone, backend, faults, mission } = await createRouteFixture();
-    faults.setFault('http500', ({ name }) => name === 'commitRecords');
-    await phone.changeStatuses(mission, 'arrived');
+    await clock.advanceTime(CHECK_INTERVAL_MS);
+    const mission = missions[missionIndex];
     backend.updateMission(mission.id, { address: '2 rue Neuve' });
 
-    await phone.refreshRoute();
-
-    expect(phone.getMission(mission)).toMatchObject({
-      status: 'arrived',
-      address: '2 rue Neuve',
-    });
-  });
-
-  test('keeps what was captured for a removed mission', async () => {
-    const { phone, backend, mission } = await createRouteFixture();
-    await phone.addPhoto(mission);
-    backend.deleteDocument('missions', mission.id);
-
-    await phone.refreshRoute();
-
-    expect(phone.getMission(mission).deleted).toBe(true);
-    expect(phone.getDetails(mission).attachments).toHaveLength(1);
-  });
-});
-
-describe('past midnight', () => {
-  test('the new day replaces the old one without a new sign-in', async () => {
-    const { phone, clock, addMission } = await createRouteFixture();
-    clock.setTime(AFTER_MIDNIGHT_MS);
-    const { id } = addMission();
-
     await clock.advanceTime(CHECK_INTERVAL_MS);
 
-    expect(phone.listMissions()).toMatchObject([{ id, date: '2027-01-09' }]);
-  });
-
-  test('a mission whose slot has not ended stays listed', async () => {
-    const { phone, clock, mission } = await createRouteFixture({
-      missions: [{ slotEnd: AFTER_MIDNIGHT_MS + 3_600_000 }],
-    });
-    clock.setTime(AFTER_MIDNIGHT_MS);
-
-    await phone.refreshRoute();
-
-    expect(listMissionIds(phone)).toEqual([mission.id]);
-  });
-
-  test('a started mission stays listed, even three days later', async () => {
-    const { phone, clock, mission } = await createRouteFixture();
-    await phone.changeStatuses(mission, 'arrived');
-    clock.setTime(Date.parse('2027-01-11T08:00:00Z'));
-
-    await phone.refreshRoute();
-
-    expect(listMissionIds(phone)).toEqual([mission.id]);
-  });
-
-  test('work that waited for a week is still sent', async () => {
-    const { phone, backend, network, clock, mission } =
-      await createRouteFixture();
-    network.setConnected(false);
-    await phone.changeStatuses(mission, 'arrived', 'failed');
-    await phone.addPhoto(mission);
-    clock.setTime(Date.parse('2027-01-15T08:00:00Z'));
-    await phone.restartApp();
-    await clock.advanceTime(0);
-
-    network.setConnected(true);
-    await clock.advanceTime(0);
-
-    expect(backend.getDocument('missions', mission.id).status).toBe('failed');
-    expect(await phone.listItems()).toEqual([]);
+    expect(phone.getMission(mission).address).toBe('2 rue Neuve');
   });
 });

@@ -29,11 +29,7 @@ async function performDriverAction({ phone, missions, services }, step) {
       },
     ];
   } catch (error) {
-    // While its clock is a day ahead, the phone deletes the missions that have no unsent work.
-    const isExpected =
-      INPUT_REFUSAL_CODES.includes(getErrorCode(error)) ||
-      !phone.getMission(mission);
-    if (!isExpected) {
+    if (!INPUT_REFUSAL_CODES.includes(getErrorCode(error))) {
       throw error;
     }
     return [];
@@ -101,9 +97,10 @@ async function compareActions(target, actions) {
 async function countDivergentMissions({ phone, server, missions }) {
   let missionCount = 0;
   for (const mission of missions) {
-    const { driverId, deleted, status, address } =
+    const { driverId, date, deleted, status, address } =
       (await server.getMission(mission.id)) ?? {};
-    const isAssigned = driverId === mission.driverId && !deleted;
+    const isAssigned =
+      driverId === mission.driverId && date === mission.date && !deleted;
     const expectedFields = isAssigned
       ? { deleted, status, address }
       : { deleted: true };

@@ -3,6 +3,7 @@ import {
   getNextStatuses,
   isClosedStatus,
 } from '../../../src/Domain/missionStatus';
+import { addDays } from '../../../src/Domain/workDay';
 
 export const SCENARIO_MISSION_COUNT = 3;
 
@@ -24,7 +25,7 @@ export const DRIVER_ACTIONS = {
     async perform(phone, mission, { choiceIndex }) {
       // From a closed status, 'failed' stands for an attempt that the app must refuse.
       const statuses = [
-        ...getNextStatuses(phone.getMission(mission).status),
+        ...getNextStatuses(phone.getMission(mission)?.status ?? 'planned'),
         'failed',
       ];
       const status = statuses[choiceIndex] ?? statuses[0];
@@ -59,7 +60,8 @@ const CONSOLE_EDITS = {
   changeAddress: () => ({ address: '2 rue Neuve' }),
   flagDeleted: () => ({ deleted: true }),
   reassign: () => ({ driverId: 'another-driver' }),
-  restore: ({ driverId }) => ({ deleted: false, driverId }),
+  postpone: ({ date }) => ({ date: addDays(date, 7) }),
+  restore: ({ driverId, date }) => ({ deleted: false, driverId, date }),
   cancel: (_mission, serverMission) =>
     isClosedStatus(serverMission.status)
       ? {}
