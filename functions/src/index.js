@@ -1,5 +1,5 @@
 // The options apply only to functions that are defined after this import.
-import './shared/globalOptions';
+import './common/globalOptions';
 
 export * from './accounts';
 export * from './fleet';

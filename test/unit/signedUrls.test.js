@@ -5,7 +5,7 @@ import { handleUpload } from '../../functions/src/media/upload';
 import {
   createSignedUrl,
   readSignedSubject,
-} from '../../functions/src/shared/signedUrls';
+} from '../../functions/src/common/signedUrls';
 import { onTeardown } from '../helpers/teardown';
 
 async function createUploadRequest({ lifetimeS = 60 } = {}) {

@@ -1,6 +1,6 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
-import { fetchEmployer } from '../shared/employers';
+import { fetchEmployer } from '../common/employers';
 import { fetchAccount } from './account';
 import { DELIVERY_KINDS } from './deliveryKinds';
 import {

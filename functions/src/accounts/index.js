@@ -2,7 +2,7 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { beforeUserCreated } from 'firebase-functions/v2/identity';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { requireActiveUser } from '../shared/callableGuards';
+import { requireActiveUser } from '../common/callableGuards';
 import {
   attemptDelivery,
   attemptDueDeliveries,

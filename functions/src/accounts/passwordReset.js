@@ -4,7 +4,7 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import { emailSchema } from '../../../src/Domain/credentials';
 import { readSnapshot } from '../../../src/Domain/documentSnapshot';
-import { parseArguments } from '../shared/callableGuards';
+import { parseArguments } from '../common/callableGuards';
 import { findAuthUser } from './account';
 import { buildPendingDelivery, getDeliveryReference } from './deliveryRecords';
 

@@ -3,8 +3,8 @@ import { userSchema } from '../../../src/Domain/documentSchemas';
 import { readSnapshot } from '../../../src/Domain/documentSnapshot';
 import { buildFleetSummary } from '../../../src/Domain/fleetSummary';
 import { getWorkDate } from '../../../src/Domain/workDay';
-import { requireActiveUser } from '../shared/callableGuards';
-import { fetchEmployer } from '../shared/employers';
+import { requireActiveUser } from '../common/callableGuards';
+import { fetchEmployer } from '../common/employers';
 import { listProgressMissions } from './driverProgress';
 
 const driverSchema = userSchema.pick({

@@ -1,9 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod';
-import { parseArguments, requireActiveUser } from '../shared/callableGuards';
-import { MEDIA_DIRECTORY } from '../shared/parameters';
-import { createSignedUrl, readSignedSubject } from '../shared/signedUrls';
+import { parseArguments, requireActiveUser } from '../common/callableGuards';
+import { MEDIA_DIRECTORY } from '../common/parameters';
+import { createSignedUrl, readSignedSubject } from '../common/signedUrls';
 
 const DOWNLOAD_URL_LIFETIME_S = 5 * 60;
 const DOWNLOAD_HEADERS = {

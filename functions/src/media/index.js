@@ -1,5 +1,5 @@
 import { onCall, onRequest } from 'firebase-functions/v2/https';
-import { URL_SIGNING_KEY } from '../shared/parameters';
+import { URL_SIGNING_KEY } from '../common/parameters';
 import { handleDownload, issueDownloadUrl } from './download';
 import { handleUpload } from './upload';
 import { issueUploadUrl } from './uploadUrl';

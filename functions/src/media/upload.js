@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import { MAX_ATTACHMENT_BYTES } from '../../../src/Domain/limits';
-import { MEDIA_DIRECTORY } from '../shared/parameters';
-import { readSignedSubject } from '../shared/signedUrls';
+import { MEDIA_DIRECTORY } from '../common/parameters';
+import { readSignedSubject } from '../common/signedUrls';
 import { getRemoteKey, isVolumeMounted, writeMediaFile } from './mediaVolume';
 
 /** Returns `{ status, error }` when the body is not the declared file, otherwise null. */

@@ -12,8 +12,8 @@ import {
   MAX_SVG_PATH_LENGTH,
   MAX_VOICE_NOTE_DURATION_S,
 } from '../../../src/Domain/limits';
-import { parseArguments, requireActiveUser } from '../shared/callableGuards';
-import { createSignedUrl } from '../shared/signedUrls';
+import { parseArguments, requireActiveUser } from '../common/callableGuards';
+import { createSignedUrl } from '../common/signedUrls';
 
 // The token is checked after the body has arrived, so it must outlast an upload on a slow link.
 const UPLOAD_URL_LIFETIME_S = 30 * 60;

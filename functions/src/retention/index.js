@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { MEDIA_DIRECTORY } from '../shared/parameters';
+import { MEDIA_DIRECTORY } from '../common/parameters';
 import { listEmployerIds, runPurge } from './purge';
 
 export const purgeExpiredData = onSchedule(

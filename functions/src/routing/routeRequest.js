@@ -7,7 +7,7 @@ import {
 } from '../../../src/Domain/documentSchemas';
 import { AppError } from '../../../src/Domain/errors';
 import { MAX_ROUTE_LEG_COUNT } from '../../../src/Domain/limits';
-import { parseArguments, requireActiveUser } from '../shared/callableGuards';
+import { parseArguments, requireActiveUser } from '../common/callableGuards';
 import { computeLegRoutes } from './legRouting';
 import { getRoutingEngine } from './routingEngine';
 import { ROUTING_DATA_DIRECTORY } from './routingSettings';

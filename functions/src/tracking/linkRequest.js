@@ -3,9 +3,9 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import { documentIdSchema } from '../../../src/Domain/documentSchemas';
 import { isClosedStatus } from '../../../src/Domain/missionStatus';
-import { parseArguments, requireActiveUser } from '../shared/callableGuards';
-import { fetchEmployer } from '../shared/employers';
-import { PUBLIC_FUNCTIONS_URL } from '../shared/parameters';
+import { parseArguments, requireActiveUser } from '../common/callableGuards';
+import { fetchEmployer } from '../common/employers';
+import { PUBLIC_FUNCTIONS_URL } from '../common/parameters';
 import { ensureTrackingToken } from './trackingToken';
 import { isLinkExpired } from './trackingView';
 

@@ -3,7 +3,7 @@ import { getWorkDate } from '../../../src/Domain/workDay';
 import { computeLegDurationS } from '../routing/legRouting';
 import { getRoutingEngine } from '../routing/routingEngine';
 import { ROUTING_DATA_DIRECTORY } from '../routing/routingSettings';
-import { fetchEmployer } from '../shared/employers';
+import { fetchEmployer } from '../common/employers';
 import { createArrivalEstimator } from './arrivalEstimator';
 import { PAGE_HEADERS, renderPage } from './page/renderPage';
 import {
