@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import uuid from 'react-native-uuid';
 import { AppError } from '../Domain/errors';
 import { MAX_CODE_LENGTH, MAX_ITEM_LABEL_LENGTH } from '../Domain/limits';
@@ -24,7 +23,7 @@ export function createScanController(scope, { sync }) {
         missionId,
         itemId,
         code,
-        label: truncate(label, { length: MAX_ITEM_LABEL_LENGTH }),
+        label: label.slice(0, MAX_ITEM_LABEL_LENGTH),
         extra,
         entryMethod,
         scannedAt: scope.services.clock.now(),

@@ -95,3 +95,20 @@ test('a scan that names an item of another mission changes nothing', async () =>
 
   expect(await getItem(otherItem.id)).toEqual(otherItem);
 });
+
+test('the rules accept a scan whose label was over the limit in UTF-16 code units', async () => {
+  const { driver, item } = await createScanFixture();
+  const { controllers } = await signInOnEmulators(driver);
+  const itemWithLongLabel = { ...item, label: 'e\u0301'.repeat(150) };
+
+  const scan = await controllers.scans.recordItemScan({
+    item: itemWithLongLabel,
+    code: item.code,
+    entryMethod: 'camera',
+  });
+  await controllers.sync.queue.drainItems();
+
+  expect(await getServerDocument('itemScans', scan.id)).toMatchObject({
+    itemId: item.id,
+  });
+});
