@@ -66,7 +66,7 @@ export function readFieldInput(field, entriesByKey) {
 }
 
 /** Returns the value to store, or null when `input` is empty or invalid. */
-export function parseFieldInput({ type, options }, input) {
+function parseFieldInput({ type, options }, input) {
   if (input === null) {
     return null;
   }

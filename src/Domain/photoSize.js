@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE_PX = 1600;
+const MAX_PHOTO_EDGE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.7;
 
 /** Scales the long edge down to the limit. A smaller photo is never enlarged. */

@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import { createFakeOutputServices } from '../../dev/fakes/fakeOutputServices';
 import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
 import { createFakeFiles } from './fakeFiles';
 
@@ -54,9 +55,7 @@ function createFakeLocation() {
  */
 export async function createFakeDevice() {
   const deviceEvents = [];
-  const createReporter = type => async detail => {
-    deviceEvents.push({ type, detail });
-  };
+  const reportEvent = (type, detail) => deviceEvents.push({ type, detail });
   const connection = createObservable(true);
   const foreground = createObservable(true);
   const deniedPermissions = new Set();
@@ -84,33 +83,13 @@ export async function createFakeDevice() {
       deniedPermissions,
       check: getPermission,
       request(name) {
-        deviceEvents.push({ type: 'permissionRequest', detail: name });
+        reportEvent('permissionRequest', name);
         return getPermission(name);
       },
       openSettings: createReporter('systemSettings'),
     },
-    foregroundService: {
-      isSupported: true,
-      start: createReporter('foregroundServiceStart'),
-      stop: createReporter('foregroundServiceStop'),
-    },
-    speech: {
-      speak: createReporter('speech'),
-      stop: createReporter('speechStop'),
-    },
-    keepAwake: {
-      activate: createReporter('keepAwake'),
-      deactivate: createReporter('allowSleep'),
-    },
-    vibration: { vibrate: createReporter('vibration') },
-    sharing: { shareMessage: createReporter('share') },
-    linking: {
-      openPhoneNumber: createReporter('call'),
-      openCoordinates: createReporter('openCoordinates'),
-      openEmail: createReporter('email'),
-    },
+    ...createFakeOutputServices(reportEvent),
     locale: { getLanguage: () => 'en' },
-    splashScreen: { hide: createReporter('splashScreenHidden') },
     views: {
       PhotoCamera: 'PhotoCamera',
       ScannerCamera: 'ScannerCamera',

@@ -1,10 +1,10 @@
+import { createFakeOutputServices } from '../../fakes/fakeOutputServices';
 import {
   getControls,
   reportDeviceEvent,
   subscribeToControl,
 } from '../previewControls';
 
-const createReporter = type => async detail => reportDeviceEvent(type, detail);
 const getPermission = async permissionName =>
   getControls().permissions[permissionName];
 
@@ -25,26 +25,6 @@ export const fakeDevice = {
     },
     openSettings: createReporter('systemSettings'),
   },
-  foregroundService: {
-    isSupported: true,
-    start: createReporter('foregroundServiceStart'),
-    stop: createReporter('foregroundServiceStop'),
-  },
-  speech: {
-    speak: createReporter('speech'),
-    stop: createReporter('speechStop'),
-  },
-  keepAwake: {
-    activate: createReporter('keepAwake'),
-    deactivate: createReporter('allowSleep'),
-  },
-  vibration: { vibrate: createReporter('vibration') },
-  sharing: { shareMessage: createReporter('share') },
-  linking: {
-    openPhoneNumber: createReporter('call'),
-    openCoordinates: createReporter('openCoordinates'),
-    openEmail: createReporter('email'),
-  },
+  ...createFakeOutputServices(reportDeviceEvent),
   locale: { getLanguage: () => getControls().language },
-  splashScreen: { hide: createReporter('splashScreenHidden') },
 };
