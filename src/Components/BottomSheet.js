@@ -71,7 +71,7 @@ const useStyles = makeStyles(({ colors }) => ({
     height: 4,
     marginTop: 10,
     marginBottom: 4,
-    backgroundColor: colors.border,
+    backgroundColor: colors.controlBorder,
   },
   content: {
     gap: 12,

@@ -41,7 +41,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     borderRadius: RADII.control,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   selectedTile: {
     borderColor: colors.accent,

@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     borderRadius: RADII.control,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

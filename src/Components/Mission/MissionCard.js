@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../Themes/metrics';
+import { STATUS_APPEARANCE } from '../../Themes/statusAppearance';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -36,10 +37,10 @@ export const MissionCard = memo(function MissionCard({
           </AppText>
           {caption && (
             <View style={styles.caption}>
-              <Icon name="account" size={18} color="accent" />
+              <Icon name="account" size={18} color="textSecondary" />
               <AppText
                 variant="secondaryStrong"
-                color="accent"
+
                 style={styles.text}
               >
                 {caption}
@@ -47,6 +48,16 @@ export const MissionCard = memo(function MissionCard({
             </View>
           )}
           <MissionSchedule mission={mission} isLate={isLate} />
+          {Boolean(mission.statusReason) && (
+            <AppText
+              variant="secondaryStrong"
+              color={STATUS_APPEARANCE[mission.status].tone}
+              numberOfLines={2}
+              style={styles.reason}
+            >
+              {mission.statusReason}
+            </AppText>
+          )}
         </View>
       </Card>
     </Touchable>
@@ -72,5 +83,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   currentSequence: { backgroundColor: colors.primary },
   text: { flex: 1 },
+  reason: { marginTop: 6 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 4 },
 }));

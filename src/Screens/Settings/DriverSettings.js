@@ -35,9 +35,12 @@ export const DriverSettings = ({ user }) => {
         <ListRow
           icon="cloud-upload-outline"
           title={t('sync.queueTitle')}
-          subtitle={t(pendingCount > 0 ? 'sync.pending' : 'sync.synced', {
-            count: pendingCount,
-          })}
+          subtitle={t(
+            pendingCount > 0 ? 'sync.pending' : 'syncQueue.emptyTitle',
+            {
+              count: pendingCount,
+            },
+          )}
           onPress={() => navigation.navigate('SyncQueue')}
         />
       </ListCard>

@@ -25,8 +25,8 @@ export const DaySummary = ({ missions, style }) => {
   const countsByStatus = countBy(missions, 'status');
 
   const renderCounter = status => {
-    const { tone } = STATUS_APPEARANCE[status];
     const count = countsByStatus[status] ?? 0;
+    const tone = count > 0 ? STATUS_APPEARANCE[status].tone : 'neutral';
     return (
       <View
         key={status}
