@@ -10,6 +10,23 @@ function subscribeToDeviceEvents(listener) {
   return () => window.removeEventListener('deviceEvent', listener);
 }
 
+/** A shared tracking link becomes a link, so that the customer's page can be opened. */
+const EventDetail = ({ detail = '' }) => {
+  const text =
+    typeof detail === 'string' ? detail : Object.values(detail).join(' · ');
+  const [message, url] = text.split(/(https?:\S+)/);
+  return (
+    <>
+      {message}
+      {url && (
+        <a href={url} target="_blank">
+          {url}
+        </a>
+      )}
+    </>
+  );
+};
+
 export const DeviceEventsSection = () => {
   const eventCount = useSyncExternalStore(
     subscribeToDeviceEvents,
@@ -26,7 +43,7 @@ export const DeviceEventsSection = () => {
       {latestEvents.map(({ type, detail }, index) => (
         <p key={eventCount - index}>
           <strong>{upperFirst(lowerCase(type))}</strong>{' '}
-          {JSON.stringify(detail)}
+          <EventDetail detail={detail} />
         </p>
       ))}
     </Section>

@@ -170,6 +170,9 @@ section p {
   color: var(--text-secondary);
   font-size: 13px;
 }
+section a {
+  color: var(--accent);
+}
 label,
 .field {
   display: flex;
