@@ -86,7 +86,7 @@ export async function createFakeDevice() {
         reportEvent('permissionRequest', name);
         return getPermission(name);
       },
-      openSettings: createReporter('systemSettings'),
+      openSettings: async () => reportEvent('systemSettings'),
     },
     ...createFakeOutputServices(reportEvent),
     locale: { getLanguage: () => 'en' },

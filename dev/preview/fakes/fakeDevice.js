@@ -23,7 +23,7 @@ export const fakeDevice = {
       reportDeviceEvent('permissionRequest', permissionName);
       return getPermission(permissionName);
     },
-    openSettings: createReporter('systemSettings'),
+    openSettings: async () => reportDeviceEvent('systemSettings'),
   },
   ...createFakeOutputServices(reportDeviceEvent),
   locale: { getLanguage: () => getControls().language },
