@@ -4,7 +4,7 @@ import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { PROJECT_ID } from '../environment';
-import { BACKEND_DIRECTORY, environment } from './localEnvironment';
+import { BACKEND_DIRECTORY } from './localEnvironment';
 import { StartupError } from './prerequisites';
 
 export const EMULATOR_LOG_PATH = path.join(BACKEND_DIRECTORY, 'emulators.log');
