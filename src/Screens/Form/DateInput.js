@@ -100,7 +100,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     borderRadius: RADII.control,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   invalidFrame: { borderColor: colors.danger },
   button: {

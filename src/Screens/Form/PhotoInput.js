@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     borderRadius: RADII.control,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   empty: { minHeight: 72, borderStyle: 'dashed', borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

@@ -63,6 +63,7 @@ export const ParcelLookupScreen = ({ navigation }) => {
           variant="emphasis"
           color="onPrimary"
           align="center"
+          maxFontSizeMultiplier={1.3}
           style={[styles.title, { marginTop: insets.top }]}
         >
           {t('lookup.title')}

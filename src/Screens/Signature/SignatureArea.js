@@ -63,7 +63,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.paper,
     borderRadius: RADII.card,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
   },
   unmeasured: { flexGrow: 1, minHeight: 200 },
   refused: { borderColor: colors.danger },
