@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppMap } from '../../Components/Map/AppMap';
 import { MapButtons } from '../../Components/Map/MapButtons';
 import { getTrackPosition, listTrackPoints } from '../../Domain/routeTrack';
-import { MIN_TARGET_SIZE, RADII } from '../../Themes/metrics';
+import { RADII } from '../../Themes/metrics';
 import { useGuidanceMarkers } from './useGuidanceMarkers';
 
 // Both zooms draw tiles of a zoom that is cached for offline use.
@@ -93,12 +93,7 @@ export const GuidanceMap = ({ guidance, mission, coveredHeight }) => {
       camera={camera}
       markers={markers}
       routePoints={routePoints}
-      padding={{
-        top: OVERLAP + coveredHeight,
-        bottom: OVERLAP,
-        // A fitted route stays clear of the map buttons.
-        right: camera.points ? MIN_TARGET_SIZE : 0,
-      }}
+      padding={{ top: OVERLAP + coveredHeight, bottom: OVERLAP }}
       hasZoomButtons={Boolean(fixedCamera)}
       style={styles.map}
       onUserMove={() => setFixedCamera(camera)}
