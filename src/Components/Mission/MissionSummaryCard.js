@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isMissionLate } from '../../Domain/missionStatus';
+import { useIsShortScreen } from '../../Hooks/useIsShortScreen';
 import { useNowMs } from '../../Hooks/useNowMs';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -9,9 +10,11 @@ import { MissionSchedule } from './MissionSchedule';
 /** Who, where and when. `children` go at the bottom of the card. */
 export const MissionSummaryCard = ({ mission, children }) => {
   const nowMs = useNowMs();
+  // On a short screen, the map would push the customer's instructions out of view.
+  const showsMap = !useIsShortScreen();
   return (
     <Card style={styles.card}>
-      <MissionMapThumbnail mission={mission} />
+      {showsMap && <MissionMapThumbnail mission={mission} />}
       <View style={styles.body}>
         <View>
           <AppText role="heading" variant="title">
