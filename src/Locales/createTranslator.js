@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import en from './en';
-import fr from './fr';
+import en from './en.json';
+import fr from './fr.json';
 
 export function createTranslator(language) {
   const i18n = createInstance();

@@ -1,5 +1,5 @@
-import en from '../../src/Locales/en';
-import fr from '../../src/Locales/fr';
+import en from '../../src/Locales/en.json';
+import fr from '../../src/Locales/fr.json';
 
 function flattenTranslations(translations, keyPrefix = '') {
   return Object.entries(translations).flatMap(([key, value]) =>
