@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
@@ -39,6 +40,7 @@ const BUILD_OPTIONS = {
     global: 'globalThis',
     'process.env.NODE_ENV': '"development"',
     'process.env.JEST_WORKER_ID': 'undefined',
+    'process.env.PREVIEW_RUN_ID': JSON.stringify(randomUUID()),
     'process.env.PREVIEW_ENVIRONMENT': JSON.stringify(
       JSON.stringify(environment),
     ),

@@ -24,8 +24,7 @@ export const LoginsSection = () => (
       <h2>Sign in with a test login</h2>
       <p>
         Each has its own phone: open a driver and the manager in two tabs to see
-        both sides. The password is <code>{TEST_PASSWORD}</code>. After
-        restarting the server, sign out to get the new day.
+        both sides. The password is <code>{TEST_PASSWORD}</code>.
       </p>
     </div>
     <nav aria-label="Test logins" className="logins">
