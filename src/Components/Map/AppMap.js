@@ -10,7 +10,7 @@ import {
   zoomView,
 } from '../../Domain/mapProjection';
 import { useControllers, useServices } from '../../Hooks/useRuntime';
-import { SCREEN_MARGIN } from '../../Themes/metrics';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../Themes/metrics';
 import { MapAttribution } from './MapAttribution';
 import { MapButtons } from './MapButtons';
 import { TileMap } from './TileMap';
@@ -79,8 +79,12 @@ export const AppMap = ({
     moveToView(zoomView(view, Math.round(view.zoom + zoomStep), paddingOffset));
   };
 
+  // Fitted points stay clear of the column of buttons.
+  const cameraInsets = camera.points
+    ? { ...insets, right: insets.right + MIN_TARGET_SIZE }
+    : insets;
   const applyCamera = useEffectEvent(() =>
-    moveToView(resolveCamera(camera, size, insets), camera.transitionMs),
+    moveToView(resolveCamera(camera, size, cameraInsets), camera.transitionMs),
   );
   useEffect(() => {
     if (size && camera !== abandonedCameraRef.current) {
